@@ -1,0 +1,45 @@
+from datetime import datetime
+from functools import partial
+
+import asyncpg
+from sqlalchemy import DateTime, MetaData, exc
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, registry
+
+# Short enough for a 503 to reach the app before its own 10 s request timeout.
+DATABASE_TIMEOUT_SECONDS = 4
+POOL_SIZE = 10
+
+# asyncpg raises its own exceptions, not SQLAlchemy's, while it opens a connection.
+DATABASE_ERRORS = (OSError, exc.DBAPIError, exc.TimeoutError, asyncpg.PostgresError, asyncpg.InterfaceError)
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            }
+        ),
+        type_annotation_map={datetime: DateTime(timezone=True)},
+    )
+
+
+def create_engine(database_url: str, query_timeout_seconds: float | None = DATABASE_TIMEOUT_SECONDS) -> AsyncEngine:
+    # asyncpg parses the URL itself, so libpq's syntax (postgres://, ?sslmode=) works unchanged.
+    connect = partial(
+        asyncpg.connect, database_url, timeout=DATABASE_TIMEOUT_SECONDS, command_timeout=query_timeout_seconds
+    )
+
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=connect,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=DATABASE_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )

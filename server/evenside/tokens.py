@@ -1,0 +1,55 @@
+"""Signed tokens. Each kind has its own JWT audience, so that none is accepted in place of another."""
+
+from datetime import datetime
+from typing import ClassVar, Self
+from uuid import UUID
+
+import jwt
+from pydantic import BaseModel
+
+from evenside.context import Context
+from evenside.exceptions import UnauthorizedError
+
+ALGORITHM = "HS256"
+
+
+class TokenClaims(BaseModel):
+    audience: ClassVar[str]
+
+    def encode_token(self, context: Context, expires_at: datetime) -> str:
+        payload = {**self.model_dump(mode="json"), "aud": self.audience, "exp": expires_at.timestamp()}
+
+        return jwt.encode(payload, context.settings.secret_key.get_secret_value(), ALGORITHM)
+
+    @classmethod
+    def decode_token(cls, context: Context, token: str) -> Self:
+        try:
+            # PyJWT would compare `exp` with the system clock, not the injected one.
+            payload = jwt.decode(
+                token,
+                context.settings.secret_key.get_secret_value(),
+                [ALGORITHM],
+                audience=cls.audience,
+                options={"require": ["exp"], "verify_exp": False},
+            )
+        except (jwt.InvalidTokenError, UnicodeError) as error:
+            raise UnauthorizedError from error
+
+        if payload["exp"] <= context.get_now().timestamp():
+            raise UnauthorizedError
+
+        return cls.model_validate(payload)
+
+
+class AccessClaims(TokenClaims):
+    audience = "evenside:access"
+
+    auth_session_id: UUID
+
+
+class JoinClaims(TokenClaims):
+    audience = "evenside:join"
+
+    online_session_id: UUID
+    client_lease_id: UUID
+    credentials_version: int
