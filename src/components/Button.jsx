@@ -1,0 +1,61 @@
+import { makeStyles } from '@rneui/themed';
+
+import { CONTROL_HEIGHT, Radius, Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
+
+import { Icon } from './Icon';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TITLE_COLORS = { clear: 'primary', danger: 'onPrimary', outline: 'primary', solid: 'onPrimary' };
+
+/** `color` is a token name that overrides the variant's title color, such as 'onHeader' for a header action. */
+export function Button({
+  title,
+  icon,
+  variant = 'solid',
+  color = TITLE_COLORS[variant],
+  isCompact,
+  isLoading = false,
+  isDisabled = false,
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      isDisabled={isDisabled && !isLoading}
+      style={[styles.button, styles[variant], isCompact && styles.compact, style]}
+      {...props}
+    >
+      {isLoading && <Spinner aria-hidden color={color} size="small" />}
+      {!isLoading && !!icon && <Icon color={color} path={icon} size={18} />}
+      <Text isCentered color={color} style={[styles.title, isCompact && styles.compactTitle]} variant="label">
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  button: {
+    alignItems: 'center',
+    borderRadius: Radius.control,
+    flexDirection: 'row',
+    gap: Spacing.sm,
+    justifyContent: 'center',
+    minHeight: CONTROL_HEIGHT,
+    minWidth: TOUCH_TARGET_SIZE,
+    paddingHorizontal: Spacing.xl,
+    paddingVertical: Spacing.sm,
+  },
+  solid: { backgroundColor: theme.colors.primary },
+  danger: { backgroundColor: theme.colors.danger },
+  outline: { borderColor: theme.colors.primary, borderWidth: 1 },
+  compact: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: Spacing.md, paddingVertical: Spacing.xs },
+  title: { flexShrink: 1 },
+  compactTitle: { fontSize: 15 },
+}));

@@ -1,0 +1,45 @@
+import { mdiChevronRight } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+
+import { Radius, Spacing } from '@/theme/layout';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A row of a `<Card isList>`. `leading` and `trailing` elements replace the icon and a pressable row's chevron. */
+export function ListRow({ icon, leading, title, subtitle, trailing, isDestructive, style, ...props }) {
+  const Container = props.onPress ? Touchable : View;
+  const hasChevron = !!props.onPress && trailing === undefined;
+
+  return (
+    <Container style={[styles.row, style]} {...props}>
+      {icon ? <Icon color={isDestructive ? 'danger' : 'primary'} path={icon} /> : leading}
+      <View style={styles.labels}>
+        <Text color={isDestructive ? 'danger' : 'text'} variant="label">
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text color="textSecondary" variant="caption">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {hasChevron ? <Icon isDirectional color="textSecondary" path={mdiChevronRight} size={22} /> : trailing}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    borderRadius: Radius.card,
+    flexDirection: 'row',
+    gap: Spacing.md,
+    minHeight: 56,
+    outlineOffset: -2,
+    paddingHorizontal: Spacing.lg,
+    paddingVertical: 11,
+  },
+  labels: { flex: 1 },
+});

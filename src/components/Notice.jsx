@@ -1,0 +1,50 @@
+import { mdiAlertCircleOutline, mdiAlertOutline, mdiCheckCircle, mdiInformationOutline } from '@mdi/js';
+import { useTheme } from '@rneui/themed';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { STATUS_COLORS } from '@/theme/colors';
+import { Radius, Spacing } from '@/theme/layout';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const DEFAULT_ICONS = {
+  danger: mdiAlertCircleOutline,
+  info: mdiInformationOutline,
+  success: mdiCheckCircle,
+  warning: mdiAlertOutline,
+};
+
+/** An inline message, with `children` such as a Retry button below it. */
+export function Notice({
+  variant = 'info',
+  icon = DEFAULT_ICONS[variant],
+  message,
+  isAnnounced = variant !== 'info',
+  style,
+  children,
+}) {
+  const { theme } = useTheme();
+  const { background, foreground } = STATUS_COLORS[variant];
+
+  useAnnouncement(isAnnounced && message);
+
+  return (
+    <View style={[styles.notice, { backgroundColor: theme.colors[background] }, style]}>
+      <View style={styles.row}>
+        <Icon color={foreground} path={icon} size={22} />
+        <Text color={foreground} role={isAnnounced ? 'alert' : undefined} style={styles.message} variant="caption">
+          {message}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: Radius.control, gap: Spacing.md, paddingHorizontal: Spacing.lg, paddingVertical: Spacing.md },
+  row: { alignItems: 'center', flexDirection: 'row', gap: Spacing.md },
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Spacing } from '@/theme/layout';
+
+import { Slider } from './Slider';
+import { Stepper } from './Stepper';
+import { Text } from './Text';
+
+export function StepperSlider({ label, hint, min, max, value, onChange }) {
+  const controlProps = { label, max, min, value, onChange };
+
+  return (
+    <View>
+      <View style={styles.titleRow}>
+        <View style={styles.labels}>
+          <Text variant="label">{label}</Text>
+          {!!hint && (
+            <Text color="textSecondary" variant="caption">
+              {hint}
+            </Text>
+          )}
+        </View>
+        <Text isTabular color="primary" variant="subheading">
+          {value}
+        </Text>
+      </View>
+      <Stepper {...controlProps}>
+        <Slider {...controlProps} />
+      </Stepper>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { alignItems: 'flex-end', flexDirection: 'row', gap: Spacing.sm, marginBottom: 2 },
+  labels: { alignItems: 'baseline', columnGap: 6, flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,0 +1,12 @@
+// Hermes lacks Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+
+import { APP_RESOURCES } from './appResources';
+import { detectLanguage } from './detectLanguage';
+import { initI18n } from './initI18n';
+import { DEFAULT_LANGUAGE } from './languages';
+
+/** Completes synchronously: every language is bundled, so that the app works offline. */
+export function initAppI18n() {
+  initI18n({ fallbackLng: DEFAULT_LANGUAGE, lng: detectLanguage(), resources: APP_RESOURCES });
+}
