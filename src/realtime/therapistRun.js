@@ -1,0 +1,201 @@
+import { getRunState, isActivePhase } from '@/stimulation/runState';
+import { createSessionTimer } from '@/stimulation/sessionTimer';
+
+import { isClientSidePause } from './pauseReasons';
+import { createReportedRun } from './reportedRun';
+
+/**
+ * Reconciles the therapist's intent ('running', 'paused' or 'stopped') with what the viewer reports.
+ *
+ * @param {object} options
+ * @param {(type: string, fields?: object) => number} options.sendCommand Sends a command and returns its `sentAt`.
+ */
+export function createTherapistRun({ timeouts, sendCommand }) {
+  const reportedRun = createReportedRun();
+  const sessionTimer = createSessionTimer();
+  let runId = null;
+  let runIntent = 'stopped';
+  let pauseReason = null;
+  let outageStartedAtMs = null;
+  // `sentAt` of the latest command, until the viewer acknowledges it.
+  let pendingSentAt = null;
+  let wasStartRefused = false;
+  // Upper bound of the viewer's heartbeat deadline, for as long as the viewer may be playing.
+  let viewerDeadlineMs = -Infinity;
+
+  const isInProgress = () => runIntent !== 'stopped' || performance.now() < viewerDeadlineMs;
+
+  function issueCommand(type, nextRunIntent, fields) {
+    runIntent = nextRunIntent;
+    wasStartRefused = false;
+    pendingSentAt = sendCommand(type, fields);
+  }
+
+  function applyIntentToReportedRun() {
+    if (runIntent === 'paused') {
+      reportedRun.pause();
+      runIntent = reportedRun.getState().phase === 'finished' ? 'stopped' : 'paused';
+    } else if (runIntent === 'stopped') {
+      reportedRun.stop();
+    }
+  }
+
+  // 'connection' is the only reason that allows an automatic resume, so it never replaces another reason.
+  function setPauseReason(reason, lastContactAtMs) {
+    if (reason !== 'connection') {
+      pauseReason = reason;
+    } else if (pauseReason === null) {
+      pauseReason = reason;
+      outageStartedAtMs = lastContactAtMs;
+    }
+  }
+
+  function stop() {
+    if (runIntent === 'stopped') {
+      sendCommand('stop');
+    } else {
+      issueCommand('stop', 'stopped');
+      applyIntentToReportedRun();
+    }
+  }
+
+  function pause(reason, lastContactAtMs) {
+    if (runIntent === 'running' && reportedRun.getRun() === null) {
+      // An unconfirmed Start has no position to resume from.
+      stop();
+      wasStartRefused = true;
+    } else if (runIntent === 'running') {
+      setPauseReason(reason, lastContactAtMs);
+      issueCommand('pause', 'paused');
+      applyIntentToReportedRun();
+    } else if (pauseReason === 'connection') {
+      setPauseReason(reason, lastContactAtMs);
+    }
+  }
+
+  /** Applies a report that the viewer sent after it had processed the latest command. */
+  function reconcileIntent(report, lastContactAtMs) {
+    const { phase } = getRunState(report.runId === runId ? report.run : null, report.sentAt);
+
+    if (isActivePhase(phase)) {
+      pauseReason = null;
+
+      return;
+    }
+
+    viewerDeadlineMs = -Infinity;
+
+    if (runIntent === 'stopped') {
+      return;
+    }
+
+    const hasViewerLostRun = phase === 'idle' && reportedRun.getRun() !== null;
+
+    wasStartRefused ||= runIntent === 'running' && pendingSentAt !== null && ['idle', 'paused'].includes(phase);
+    runIntent = phase === 'paused' || hasViewerLostRun ? 'paused' : 'stopped';
+
+    if (hasViewerLostRun) {
+      setPauseReason('clientReloaded');
+    } else if (phase === 'paused') {
+      setPauseReason(isClientSidePause(report.pauseReason) ? report.pauseReason : 'connection', lastContactAtMs);
+    }
+  }
+
+  function getUnconfirmedCommand() {
+    const isOverdue = pendingSentAt !== null && performance.now() - pendingSentAt >= timeouts.confirmationTimeoutMs;
+
+    if (!isOverdue || runIntent === 'paused' || !isInProgress()) {
+      return null;
+    }
+
+    return runIntent === 'running' ? 'start' : 'stop';
+  }
+
+  return {
+    getTimeMs: reportedRun.getTimeMs,
+    getCounters: () => ({ ...reportedRun.getState(), sessionElapsedMs: sessionTimer.getElapsedMs() ?? 0 }),
+    pause,
+    stop,
+
+    start(nextRunId) {
+      runId = nextRunId;
+      pauseReason = null;
+      reportedRun.reset(reportedRun.getState().setCount);
+      sessionTimer.start();
+      issueCommand('start', 'running');
+    },
+
+    resume(settings, isAutomatic) {
+      reportedRun.updateSettings(settings);
+      applyIntentToReportedRun();
+
+      if (runIntent === 'paused') {
+        issueCommand('resume', 'running', { run: reportedRun.getRun(), isAutomatic });
+      }
+    },
+
+    /** Ends the run without waiting for a confirmation, because this device no longer controls the session. */
+    close() {
+      runIntent = 'stopped';
+      viewerDeadlineMs = -Infinity;
+      applyIntentToReportedRun();
+    },
+
+    /** Whether the viewer has confirmed a pause that only an outage caused. */
+    canResumeAutomatically: () => runIntent === 'paused' && pauseReason === 'connection' && pendingSentAt === null,
+
+    expireAutomaticResume() {
+      if (pauseReason === 'connection' && performance.now() - outageStartedAtMs > timeouts.maxAutoResumeOutageMs) {
+        pauseReason = 'longOutage';
+      }
+    },
+
+    /**
+     * @param {object} report
+     * @param {boolean} isAcknowledgement Whether `report.appliedSentAt` belongs to a message of this device.
+     * @param {number} lastContactAtMs Time of the last round trip before this report.
+     */
+    applyReport(report, isAcknowledgement, lastContactAtMs) {
+      // Until its first Start, a device that has taken over continues the viewer's counters.
+      if (runId === null) {
+        reportedRun.reset(Math.max(report.setCount, reportedRun.getState().setCount));
+      }
+
+      if (report.run !== null && (runId === null || report.runId === runId)) {
+        sessionTimer.start(report.sessionElapsedMs);
+        reportedRun.applyReport(report);
+      }
+
+      if (isAcknowledgement && report.appliedSentAt >= (pendingSentAt ?? -Infinity)) {
+        reconcileIntent(report, lastContactAtMs);
+        pendingSentAt = null;
+      }
+
+      applyIntentToReportedRun();
+    },
+
+    /** Returns the run's fields of a message that is sent at `sentAt`. */
+    createMessageFields(sentAt) {
+      if (runIntent === 'running') {
+        viewerDeadlineMs = sentAt + timeouts.heartbeatTimeoutMs;
+      }
+
+      return { runId, runIntent, setCount: reportedRun.getState().setCount, run: null, isAutomatic: false };
+    },
+
+    getStatus() {
+      const reportedPhase = reportedRun.getState().phase;
+      const isAwaitingReport = runIntent === 'running' && !isActivePhase(reportedPhase);
+
+      return {
+        run: reportedRun.getRun(),
+        phase: isAwaitingReport ? 'playing' : reportedPhase,
+        isRunInProgress: isInProgress(),
+        isViewerPlaying: reportedPhase === 'playing',
+        pauseReason: runIntent === 'paused' ? pauseReason : null,
+        unconfirmedCommand: getUnconfirmedCommand(),
+        wasStartRefused,
+      };
+    },
+  };
+}

@@ -1,0 +1,219 @@
+import { DEFAULT_SETTINGS, mergeSettings } from '@/stimulation/settings';
+import { createStartLock } from '@/stimulation/startLock';
+import { createId } from '@/utils/createId';
+import { createSnapshotStore } from '@/utils/snapshotStore';
+
+import { createConnection } from './connection';
+import { createHeartbeatMonitor } from './heartbeatMonitor';
+import { createTherapistRun } from './therapistRun';
+import { getTimeouts } from './timeouts';
+
+// Also the minimum interval between the settings messages of a dragged slider.
+const REFRESH_INTERVAL_MS = 100;
+
+/** The therapist's side of an online session. Creating it takes control from any other device of the account. */
+export function createTherapistSession({ config, sessionId, accessToken }) {
+  const timeouts = getTimeouts(config);
+  const controllerId = createId();
+  const monitor = createHeartbeatMonitor(timeouts);
+  const therapistRun = createTherapistRun({ timeouts, sendCommand: sendMessage });
+  const startLock = createStartLock();
+  let settings = DEFAULT_SETTINGS;
+  let sentSettings = settings;
+  let heartbeatSentAtMs = -Infinity;
+  let latestReport = null;
+  let lockoutEndsAtMs = -Infinity;
+  let hasTakenControl = false;
+  let isInBackground = false;
+
+  const connection = createConnection({
+    apiUrl: config.apiUrl,
+    retryLimitMs: timeouts.retryLimitMs,
+    getAuth: () => ({ sessionId, accessToken, controllerId, takeControl: !hasTakenControl }),
+    listeners: { heartbeat: handleReport, presence: handlePresence },
+    onStatusChange: handleConnectionStatus,
+  });
+  const store = createSnapshotStore(createSnapshot());
+  const refreshTimer = setInterval(refreshState, REFRESH_INTERVAL_MS);
+
+  function isClientReachable() {
+    return ['connected', 'unstable'].includes(monitor.getClientStatus());
+  }
+
+  function createSnapshot() {
+    const runStatus = therapistRun.getStatus();
+    const canCommand = isClientReachable() && !isInBackground;
+
+    startLock.trackRun(runStatus.isRunInProgress, runStatus.phase);
+
+    const isStartLocked = startLock.isLocked();
+
+    return {
+      ...runStatus,
+      settings,
+      isStartLocked,
+      canStart: canCommand && !runStatus.isRunInProgress && !isStartLocked,
+      canResume: canCommand && runStatus.pauseReason !== null,
+      connectionStatus: connection.getStatus(),
+      closeCode: connection.getCloseCode(),
+      clientStatus: monitor.getClientStatus(),
+      viewerAudioStatus: isClientReachable() ? latestReport.audioStatus : null,
+      isViewerInBackground: isClientReachable() && latestReport.isInBackground,
+      lockoutEndsAtMs: performance.now() < lockoutEndsAtMs ? lockoutEndsAtMs : null,
+    };
+  }
+
+  function sendMessage(type, fields) {
+    const timestamps = monitor.createTimestamps();
+    const message = {
+      type,
+      settings,
+      ...timestamps,
+      ...therapistRun.createMessageFields(timestamps.sentAt),
+      ...fields,
+    };
+
+    sentSettings = settings;
+    connection.send(type === 'heartbeat' ? 'heartbeat' : 'control', message);
+
+    return timestamps.sentAt;
+  }
+
+  function sendHeartbeat() {
+    heartbeatSentAtMs = sendMessage('heartbeat');
+  }
+
+  function applyTimeouts() {
+    if (!isClientReachable()) {
+      therapistRun.pause('connection', monitor.getAcknowledgedSentAt());
+    }
+
+    therapistRun.expireAutomaticResume();
+  }
+
+  function refreshState() {
+    applyTimeouts();
+
+    if (performance.now() - heartbeatSentAtMs >= timeouts.heartbeatIntervalMs) {
+      sendHeartbeat();
+    } else if (settings !== sentSettings && performance.now() - monitor.getLatestSentAt() >= REFRESH_INTERVAL_MS) {
+      sendMessage('settings');
+    }
+
+    store.setSnapshot(createSnapshot());
+  }
+
+  function handleReport(report) {
+    // The timer may have been suspended during the outage that this report ends.
+    applyTimeouts();
+
+    const lastContactAtMs = monitor.getAcknowledgedSentAt();
+    const isAcknowledgement = monitor.recordReport(report);
+
+    // After a takeover, continue with the settings that this client last received.
+    if (latestReport === null && report.run !== null && settings === DEFAULT_SETTINGS) {
+      settings = mergeSettings(settings, report.run.settings);
+    }
+
+    latestReport = report;
+    therapistRun.applyReport(report, isAcknowledgement, lastContactAtMs);
+
+    if (isAcknowledgement && monitor.hasRecentRoundTrip()) {
+      if (therapistRun.canResumeAutomatically()) {
+        therapistRun.resume(settings, true);
+      }
+    } else if (report.appliedSentAt === monitor.getLatestSentAt()) {
+      // The backlog of a stalled connection has drained. Measure the round trip now, not at the next interval.
+      sendHeartbeat();
+    }
+
+    refreshState();
+  }
+
+  function handlePresence({ clientConnected, clientLeaseId, lockoutRemainingMs }) {
+    lockoutEndsAtMs = performance.now() + lockoutRemainingMs;
+
+    if (monitor.recordClientLease(clientLeaseId)) {
+      therapistRun.pause('clientReloaded');
+    }
+
+    if (clientConnected) {
+      sendHeartbeat();
+    } else {
+      monitor.recordDisconnect();
+    }
+
+    refreshState();
+  }
+
+  function handleConnectionStatus(status) {
+    if (status === 'connected') {
+      hasTakenControl = true;
+    } else {
+      monitor.recordDisconnect();
+    }
+
+    if (status === 'closed') {
+      therapistRun.close();
+    }
+
+    refreshState();
+  }
+
+  connection.open();
+
+  return {
+    getSnapshot: store.getSnapshot,
+    subscribe: store.subscribe,
+    getTimeMs: therapistRun.getTimeMs,
+    getStimulusTimeMs: therapistRun.getTimeMs,
+    getCounters: therapistRun.getCounters,
+    reconnect: connection.open,
+
+    start() {
+      if (createSnapshot().canStart) {
+        therapistRun.start(createId());
+        refreshState();
+      }
+    },
+
+    resume() {
+      if (createSnapshot().canResume) {
+        therapistRun.resume(settings, false);
+        refreshState();
+      }
+    },
+
+    stop() {
+      therapistRun.stop();
+      refreshState();
+    },
+
+    updateSettings(changes) {
+      settings = mergeSettings(settings, changes);
+      refreshState();
+    },
+
+    setIsInBackground(nextIsInBackground) {
+      isInBackground = nextIsInBackground;
+
+      if (isInBackground) {
+        therapistRun.pause('therapistBackground');
+      }
+
+      refreshState();
+    },
+
+    end() {
+      therapistRun.stop();
+      sendMessage('end');
+      refreshState();
+    },
+
+    dispose() {
+      clearInterval(refreshTimer);
+      therapistRun.stop();
+      connection.close();
+    },
+  };
+}
