@@ -7,6 +7,7 @@ const react = require('eslint-plugin-react');
 const reactHooks = require('eslint-plugin-react-hooks');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
+const hermesParser = require('hermes-eslint');
 
 const TEST_FILES = ['**/*.test.{js,jsx}', 'test/**'];
 const PRODUCTION_FILES = ['index.js', '{src,web,modules}/**/*.{js,jsx}'];
@@ -17,11 +18,11 @@ module.exports = defineConfig([
     files: ['**/*.{js,jsx,mjs}'],
     extends: [js.configs.recommended, react.configs.flat.recommended, react.configs.flat['jsx-runtime']],
     plugins: { import: importPlugin, perfectionist },
-    languageOptions: { globals: globals['shared-node-browser'] },
+    languageOptions: { ecmaVersion: 'latest', globals: globals['shared-node-browser'] },
     settings: {
       react: { version: 'detect' },
       'import/extensions': ['.js', '.jsx', '.mjs'],
-      'import/ignore': ['node_modules'],
+      'import/ignore': ['node_modules', 'modules/[^/]+/src/Native'],
       'import/resolver': { alias: { map: [['@', './src']], extensions: ['.js', '.jsx', '.mjs', '.json'] } },
     },
     rules: {
@@ -92,6 +93,12 @@ module.exports = defineConfig([
   {
     files: ['src/{stimulation,realtime}/**/*.js'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', '@react-*/*', '@rneui/*'] }] },
+  },
+  {
+    // React Native's codegen reads a TurboModule's interface from Flow syntax.
+    files: ['modules/*/src/Native*.js'],
+    languageOptions: { parser: hermesParser },
+    rules: { 'import/no-duplicates': 'off' },
   },
   { files: ['{web,dev/preview,e2e,benchmarks}/**'], languageOptions: { globals: globals.browser } },
   { files: ['**/*.config.js', '**/*.mjs', '{e2e,benchmarks,scripts}/**'], languageOptions: { globals: globals.node } },

@@ -11,7 +11,7 @@ import { createStartLock } from './startLock';
  *
  * @param {object} options
  * @param {object} options.adapters
- * @param {{ title: string, stop: string }} [options.labels] Text of the lock screen controls.
+ * @param {{ title: string }} [options.labels] Text of the lock screen controls.
  */
 export function createLocalSession({ adapters, labels }) {
   const startLock = createStartLock();
