@@ -1,0 +1,37 @@
+import { mdiEarHearing } from '@mdi/js';
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { useLanguage } from '@/i18n/useLanguage';
+import { Spacing } from '@/theme/layout';
+
+const SIDE_KEYS = { left: 'client:soundCheck.left', right: 'client:soundCheck.right' };
+
+/** Two buttons that call `onPlay('left' | 'right')`. Left stays on the physical left in every language. */
+export function SoundCheck({ onPlay }) {
+  const { t } = useTranslation();
+  const { direction } = useLanguage();
+  const styles = useStyles();
+
+  return (
+    <View
+      aria-label={t('client:soundCheck.title')}
+      role="group"
+      style={[styles.row, direction === 'rtl' && styles.reversed]}
+    >
+      {Object.entries(SIDE_KEYS).map(([side, labelKey]) => (
+        <View key={side} style={styles.side}>
+          <Button icon={mdiEarHearing} title={t(labelKey)} variant="outline" onPress={() => onPlay(side)} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles({
+  row: { flexDirection: 'row', gap: Spacing.md },
+  reversed: { flexDirection: 'row-reverse' },
+  side: { flex: 1 },
+});

@@ -1,0 +1,70 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useViewerConnection } from '@/components/client/useViewerConnection';
+import { JoinScreen } from '@/screens/JoinScreen';
+
+/**
+ * Join, Look settings and Viewer. It needs neither the store nor a navigator, so the site mounts it too.
+ *
+ * @param {object} props
+ * @param {string} [props.joinCode] The code of the link that opened the flow. It never joins by itself.
+ * @param {(session: object) => import('react').ReactNode} [props.renderViewerActions] Extends the Viewer's top bar.
+ * @param {() => void} [props.onExit] Adds a Back button to Join.
+ */
+export function ClientFlow({ joinCode: linkJoinCode, renderViewerActions, onExit, onJoined, onLanguageChange }) {
+  const { viewer, isJoining, error, setError, join, close } = useViewerConnection({ onJoined });
+  const [joinCode, setJoinCode] = useState(linkJoinCode);
+
+  // A link that arrives during a session must not interrupt it.
+  const openLink = useEffectEvent((newJoinCode) => {
+    setJoinCode(newJoinCode);
+
+    if (!viewer || viewer.session.getSnapshot().status === 'closed') {
+      close();
+    }
+  });
+
+  useEffect(() => {
+    openLink(linkJoinCode);
+  }, [linkJoinCode]);
+
+  function leaveSession() {
+    viewer.session.leave();
+    close();
+  }
+
+  function closeEndedSession() {
+    if (joinCode === viewer.joinDetails.joinCode) {
+      setJoinCode(null);
+    }
+
+    close();
+  }
+
+  if (viewer) {
+    return (
+      <viewer.ViewerScreen
+        actions={renderViewerActions?.(viewer.session)}
+        rejoin={{ isJoining, error, start: () => join(viewer.joinDetails) }}
+        session={viewer.session}
+        storedLook={viewer.storedLook}
+        onClose={closeEndedSession}
+        onLanguageChange={onLanguageChange}
+        onLeave={leaveSession}
+      />
+    );
+  }
+
+  return (
+    <JoinScreen
+      error={error}
+      isJoining={isJoining}
+      joinCode={joinCode}
+      onBack={onExit}
+      onErrorChange={setError}
+      onJoin={join}
+      onJoinCodeChange={setJoinCode}
+      onLanguageChange={onLanguageChange}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { mdiLockClock } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+
+import { LockoutCountdown } from '@/components/client/LockoutCountdown';
+import { Notice } from '@/components/Notice';
+import { getApiErrorMessage } from '@/errors/getApiErrorMessage';
+
+const MESSAGE_KEYS = {
+  clipboard_unavailable: 'client:join.errors.clipboardUnavailable',
+  join_locked: 'client:join.errors.locked',
+  link_not_found: 'client:join.errors.linkNotFound',
+};
+
+function getMessage(t, error, isLink) {
+  if (isLink && error.errorCode === 'invalid_credentials') {
+    return t('client:join.errors.invalidLink');
+  }
+
+  return error.errorCode in MESSAGE_KEYS ? t(MESSAGE_KEYS[error.errorCode]) : getApiErrorMessage(t, error);
+}
+
+/** `error` is an API error with `receivedAtMs`, or `{ errorCode }` for a failed paste. */
+export function JoinErrorNotice({ error, isLink, onLockoutEnd }) {
+  const { t } = useTranslation();
+  const message = getMessage(t, error, isLink);
+
+  if (error.errorCode !== 'join_locked') {
+    return <Notice message={message} variant="danger" />;
+  }
+
+  return (
+    <Notice icon={mdiLockClock} message={message} variant="warning">
+      <LockoutCountdown endsAtMs={error.receivedAtMs + error.retryAfterSeconds * 1000} onEnd={onLockoutEnd} />
+    </Notice>
+  );
+}

@@ -1,0 +1,33 @@
+import { mdiHeadphones, mdiHeadphonesOff, mdiVolumeHigh } from '@mdi/js';
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+
+const NOTICES = {
+  mono: { icon: mdiHeadphones, messageKey: 'client:viewer.audio.mono' },
+  noHeadphones: { icon: mdiHeadphonesOff, messageKey: 'client:viewer.audio.noHeadphones' },
+};
+
+/** Says why the client hears no left–right sound. Renders nothing while `audioStatus` is 'ok'. */
+export function AudioNotice({ session, audioStatus }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const notice = NOTICES[audioStatus];
+
+  if (audioStatus === 'blocked') {
+    return (
+      <Button
+        icon={mdiVolumeHigh}
+        style={styles.notice}
+        title={t('client:viewer.audio.unlock')}
+        onPress={() => session.unlockAudio()}
+      />
+    );
+  }
+
+  return notice ? <Notice isAnnounced icon={notice.icon} message={t(notice.messageKey)} style={styles.notice} /> : null;
+}
+
+const useStyles = makeStyles({ notice: { alignSelf: 'center', maxWidth: '100%' } });

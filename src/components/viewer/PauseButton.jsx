@@ -1,0 +1,24 @@
+import { mdiPause } from '@mdi/js';
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+
+export function PauseButton({ session, isCompact }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <Button
+      color="text"
+      icon={mdiPause}
+      isCompact={isCompact}
+      style={styles.button}
+      title={t('client:viewer.pause')}
+      variant="outline"
+      onPress={() => session.pause()}
+    />
+  );
+}
+
+const useStyles = makeStyles((theme) => ({ button: { borderColor: theme.colors.controlBorder } }));

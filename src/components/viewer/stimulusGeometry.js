@@ -1,0 +1,27 @@
+const SIZE_SCALES = { S: 0.65, M: 1, L: 1.45 };
+
+// Multiples of the circle's diameter. The orb's box includes its glow.
+const SHAPE_SCALES = {
+  line: { width: 0.2, height: 2.6 },
+  orb: { width: 1.8, height: 1.8 },
+  circle: { width: 1, height: 1 },
+};
+
+const EDGE_MARGIN = 8;
+
+/** Returns the stimulus's box and `amplitude`, its distance from the center at either edge, in points. */
+export function getStimulusGeometry({ shape, size }, container) {
+  const shapeScale = SHAPE_SCALES[shape];
+  // Grows slower than the screen: 61 points on a portrait phone, 118 on a laptop.
+  const preferredDiameter = 3.1 * Math.sqrt(container.width);
+  // The limit is that of size L, so that the three sizes still differ in a low container.
+  const maxDiameter = container.height / (Math.max(shapeScale.height, SHAPE_SCALES.orb.height) * SIZE_SCALES.L);
+  const diameter = Math.min(preferredDiameter, maxDiameter) * SIZE_SCALES[size];
+  const width = Math.round(diameter * shapeScale.width);
+
+  return {
+    width,
+    height: Math.round(diameter * shapeScale.height),
+    amplitude: Math.max(0, (container.width - width) / 2 - EDGE_MARGIN),
+  };
+}

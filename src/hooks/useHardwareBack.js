@@ -1,0 +1,21 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Calls `onBack` instead of navigating when Android's back button or gesture is used. */
+export function useHardwareBack(onBack) {
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+
+      return true;
+    });
+
+    return () => subscription.remove();
+  }, []);
+}

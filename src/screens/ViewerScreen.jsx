@@ -1,0 +1,92 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
+
+import { LookControls } from '@/components/viewer/LookControls';
+import { PreviewOverlay } from '@/components/viewer/PreviewOverlay';
+import { ViewerCanvas } from '@/components/viewer/ViewerCanvas';
+import { ViewerOverlay } from '@/components/viewer/ViewerOverlay';
+import { ViewerPreferences } from '@/components/viewer/ViewerPreferences';
+import { getViewerState } from '@/components/viewer/viewerState';
+import { cancelConfirmation, requestConfirmation } from '@/confirm/requestConfirmation';
+import { useBackgroundSync } from '@/hooks/useBackgroundSync';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { useSessionSnapshot } from '@/hooks/useSessionSnapshot';
+import { useLook } from '@/look/useLook';
+import { LookSettingsScreen } from '@/screens/LookSettingsScreen';
+
+/** Opens on Look settings if `storedLook` is null, as it is for a first-time client. */
+export function ViewerScreen({ session, storedLook, rejoin, actions, onClose, onLanguageChange, onLeave }) {
+  const { t } = useTranslation();
+  const state = getViewerState(useSessionSnapshot(session));
+  const { look, setLook, hasSaveFailed } = useLook(storedLook);
+  const [isLookOpen, setIsLookOpen] = useState(!storedLook);
+  const { isRunning, isDisconnected } = state;
+  const closeLook = () => setIsLookOpen(false);
+
+  async function confirmLeave() {
+    // The dialog covers Pause.
+    if (isRunning) {
+      session.pause();
+    }
+
+    const isConfirmed = await requestConfirmation({
+      title: t('client:viewer.leave.title'),
+      message: t('client:viewer.leave.message'),
+      confirmLabel: t('client:viewer.leave.confirm'),
+      isDestructive: true,
+    });
+
+    if (isConfirmed) {
+      onLeave();
+    }
+  }
+
+  const exitDisconnectedSession = state.message?.rejoinKey ? onLeave : onClose;
+  const exitViewer = isDisconnected ? exitDisconnectedSession : confirmLeave;
+
+  useBackgroundSync(session);
+  useKeepAwake(!isDisconnected);
+  useHardwareBack(isLookOpen ? closeLook : exitViewer);
+
+  // A new run needs the whole screen and a reachable Pause, and the end of the session must be seen.
+  useEffect(() => {
+    if (isRunning || isDisconnected) {
+      setIsLookOpen(false);
+      cancelConfirmation();
+    }
+  }, [isDisconnected, isRunning]);
+
+  const canvas = (
+    <ViewerCanvas
+      isFullScreen={!isLookOpen}
+      isStimulusVisible={!state.message || (isLookOpen && !isRunning)}
+      look={look}
+      session={session}
+    >
+      <StatusBar hidden />
+      {isLookOpen ? (
+        <PreviewOverlay session={session} state={state} />
+      ) : (
+        <ViewerOverlay
+          actions={actions}
+          rejoin={rejoin}
+          session={session}
+          state={state}
+          onExit={exitViewer}
+          onOpenLook={() => setIsLookOpen(true)}
+        />
+      )}
+    </ViewerCanvas>
+  );
+
+  return (
+    <LookSettingsScreen isOpen={isLookOpen} preview={canvas} onClose={closeLook}>
+      <LookControls hasSaveFailed={hasSaveFailed} look={look} onChange={setLook} />
+      {!isRunning && (
+        <ViewerPreferences audioStatus={state.audioStatus} session={session} onLanguageChange={onLanguageChange} />
+      )}
+    </LookSettingsScreen>
+  );
+}
