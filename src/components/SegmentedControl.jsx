@@ -1,10 +1,9 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
-import { useSlideStyle } from '@/hooks/useSlideStyle';
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
 
+import { SlidingView } from './SlidingView';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,14 +13,17 @@ import { Touchable } from './Touchable';
  */
 export function SegmentedControl({ label, options, value, isInline, onChange }) {
   const styles = useStyles();
-  const slideStyle = useSlideStyle(100 * options.findIndex((option) => option.value === value));
+  const selectedIndex = options.findIndex((option) => option.value === value);
 
   return (
     <View style={[styles.container, isInline && styles.inlineContainer]}>
       <Text variant="label">{label}</Text>
       <View style={[styles.track, isInline && styles.inlineTrack]}>
         <View aria-label={label} role="radiogroup" style={styles.segments}>
-          <Animated.View style={[styles.thumb, { width: `${100 / options.length}%` }, slideStyle]} />
+          <SlidingView
+            offsetPercent={100 * selectedIndex}
+            style={[styles.thumb, { width: `${100 / options.length}%` }]}
+          />
           {options.map((option) => (
             <Touchable
               key={option.value}

@@ -1,10 +1,9 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
-import { useSlideStyle } from '@/hooks/useSlideStyle';
 import { Radius, TOUCH_TARGET_SIZE } from '@/theme/layout';
 
+import { SlidingView } from './SlidingView';
 import { Touchable } from './Touchable';
 
 const THUMB_SIZE = 24;
@@ -13,7 +12,6 @@ const THUMB_TRAVEL = 20;
 /** `label` is the accessible name; the caller shows the visible one. */
 export function Switch({ label, value, onChange, ...props }) {
   const styles = useStyles();
-  const slideStyle = useSlideStyle(value ? (100 * THUMB_TRAVEL) / THUMB_SIZE : 0);
 
   return (
     <Touchable
@@ -25,7 +23,7 @@ export function Switch({ label, value, onChange, ...props }) {
       {...props}
     >
       <View style={[styles.track, value && styles.checkedTrack]}>
-        <Animated.View style={[styles.thumb, slideStyle]} />
+        <SlidingView offsetPercent={value ? (100 * THUMB_TRAVEL) / THUMB_SIZE : 0} style={styles.thumb} />
       </View>
     </Touchable>
   );

@@ -1,0 +1,71 @@
+import { mdiBookmarkOutline, mdiClose, mdiMagnify } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Spinner } from '@/components/Spinner';
+import { TextField } from '@/components/TextField';
+import { selectPresets, selectPresetsStatus } from '@/store/presetsSlice';
+
+import { PresetResults } from './PresetResults';
+import { PresetStorageError } from './PresetStorageError';
+import { usePresetSearch } from './usePresetSearch';
+
+/** The searchable list in each of its states, for the Presets screen and the picker. */
+export function PresetList({ emptyAction, unreadableAction, renderRow }) {
+  const { t } = useTranslation();
+  const presets = useSelector(selectPresets);
+  const status = useSelector(selectPresetsStatus);
+  const { query, results, setQuery } = usePresetSearch(presets);
+
+  if (status === 'loading') {
+    return <Spinner style={styles.fill} />;
+  }
+
+  if (status !== 'loaded' || presets.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.fill}>
+        {status === 'loaded' ? (
+          <EmptyState icon={mdiBookmarkOutline} message={t('presets:empty.message')} title={t('presets:empty.title')}>
+            {emptyAction}
+          </EmptyState>
+        ) : (
+          <PresetStorageError isUnreadable={status === 'unreadable'} unreadableAction={unreadableAction} />
+        )}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <>
+      <TextField
+        isLabelHidden
+        action={
+          query !== '' && (
+            <IconButton
+              color="textSecondary"
+              icon={mdiClose}
+              label={t('presets:clearSearch')}
+              size={20}
+              onPress={() => setQuery('')}
+            />
+          )
+        }
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        icon={mdiMagnify}
+        label={t('presets:search')}
+        placeholder={t('presets:search')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <PresetResults presets={results} renderRow={renderRow} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -1,0 +1,68 @@
+import { mdiBookmarkOutline, mdiCheckCircle } from '@mdi/js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Chip } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { Sheet } from '@/components/Sheet';
+import { DEFAULT_SETTINGS, mergeSettings } from '@/stimulation/settings';
+import { selectPreset } from '@/store/presetsSlice';
+
+import { PresetList } from './PresetList';
+import { PresetRow } from './PresetRow';
+
+function getChipLabel(t, preset, settings) {
+  if (!preset) {
+    return t('presets:picker.chip');
+  }
+
+  const isAdjusted = mergeSettings(settings, preset) !== settings;
+
+  return isAdjusted ? t('presets:picker.adjusted', { label: preset.label }) : preset.label;
+}
+
+/** The hero's preset chip and its sheet. `onSelect` receives only stimulation settings, never the label. */
+export function PresetPicker({ settings, isDisabled, onSelect }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [selectedId, setSelectedId] = useState(null);
+  const selectedPreset = useSelector((state) => selectPreset(state, selectedId));
+  const label = getChipLabel(t, selectedPreset, settings);
+
+  // A run has begun, and the sheet would cover Stop.
+  if (isOpen && isDisabled) {
+    setIsOpen(false);
+  }
+
+  const handleSelect = (preset) => {
+    setSelectedId(preset.id);
+    setIsOpen(false);
+    onSelect(mergeSettings(DEFAULT_SETTINGS, preset));
+  };
+
+  const renderRow = (preset) => (
+    <PresetRow
+      preset={preset}
+      trailing={preset.id === selectedId && <Icon color="primary" path={mdiCheckCircle} />}
+      onPress={() => handleSelect(preset)}
+    />
+  );
+
+  return (
+    <>
+      <Chip
+        hasMenu
+        aria-label={selectedPreset && t('presets:picker.selected', { label })}
+        icon={mdiBookmarkOutline}
+        isDisabled={isDisabled}
+        label={label}
+        variant="onHeader"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isScrollable={false} isVisible={isOpen} title={t('presets:picker.title')} onClose={() => setIsOpen(false)}>
+        <PresetList renderRow={renderRow} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { mdiTrashCanOutline } from '@mdi/js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+
+import { Button } from '@/components/Button';
+import { Header } from '@/components/Header';
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { PresetFields } from '@/components/presets/PresetFields';
+import { useDeletePreset } from '@/components/presets/useDeletePreset';
+import { useEditorExit } from '@/components/presets/useEditorExit';
+import { usePresetForm } from '@/components/presets/usePresetForm';
+import { Screen } from '@/components/Screen';
+import { selectPreset } from '@/store/presetsSlice';
+
+/** Takes the param `presetId` to edit a preset, or `settings` to create one. */
+export function PresetEditorScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  // Read once, because the screen is still visible for a moment after its preset is deleted.
+  const [preset] = useState(() => selectPreset(store.getState(), route.params.presetId));
+  const [isFinished, setIsFinished] = useState(false);
+  const form = usePresetForm({ initialValues: preset ?? route.params.settings, onSaved: () => setIsFinished(true) });
+  const deletePreset = useDeletePreset();
+
+  useEditorExit({ isDirty: form.isDirty, isFinished });
+
+  const handleDelete = async () => setIsFinished(await deletePreset(preset));
+
+  return (
+    <Screen
+      footer={
+        <>
+          {!!form.saveErrorMessage && <Notice message={form.saveErrorMessage} variant="danger" />}
+          <Button
+            isDisabled={form.hasFieldErrors}
+            isLoading={form.isSaving || isFinished}
+            title={t('common:save')}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+      header={
+        <Header
+          action={
+            preset && (
+              <IconButton
+                color="onHeader"
+                icon={mdiTrashCanOutline}
+                label={t('presets:delete.button')}
+                onPress={handleDelete}
+              />
+            )
+          }
+          title={preset ? t('presets:editor.editTitle') : t('presets:editor.newTitle')}
+          onBack={navigation.goBack}
+        />
+      }
+    >
+      <PresetFields control={form.control} />
+    </Screen>
+  );
+}
