@@ -1,0 +1,24 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import Share from 'react-native-share';
+
+import { getRoute, subscribeToRoute } from '../../../modules/audio-route';
+import { audio } from './audio';
+import { createAudioSession } from './audioSession';
+import { keepAwake } from './keepAwake';
+import { secureStorage } from './secureStorage';
+
+/** The phone's adapters. `config` and `billing` differ between release and debug builds. */
+export function createNativeAdapters({ config, billing }) {
+  return {
+    config,
+    billing,
+    audio,
+    audioRoute: { getRoute, subscribe: subscribeToRoute },
+    audioSession: createAudioSession(),
+    clipboard: { getText: () => Clipboard.getString(), setText: (text) => Clipboard.setString(text) },
+    keepAwake,
+    secureStorage,
+    // By default, dismissing the share sheet rejects.
+    share: { shareText: (text) => Share.open({ message: text, failOnCancel: false }) },
+  };
+}

@@ -1,0 +1,14 @@
+import { AppRegistry } from 'react-native';
+
+import { App } from '@/App';
+
+import app from '../../../app.json';
+import { createNativeAdapters } from './createNativeAdapters';
+
+/** Registers the root component that the iOS and Android projects start. */
+export function registerApp({ config, billing }) {
+  const adapters = createNativeAdapters({ config, billing });
+  const Root = () => <App adapters={adapters} />;
+
+  AppRegistry.registerComponent(app.name, () => Root);
+}
