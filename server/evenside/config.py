@@ -1,9 +1,20 @@
 """Settings, read from environment variables of the same name in upper case."""
 
 from datetime import timedelta
-from typing import Annotated
+from ipaddress import ip_network
+from typing import Annotated, TypeVar
 
-from pydantic import AfterValidator, AnyHttpUrl, BeforeValidator, Field, RedisDsn, SecretStr
+from pydantic import (
+    AfterValidator,
+    AnyHttpUrl,
+    BeforeValidator,
+    Field,
+    IPvAnyNetwork,
+    RedisDsn,
+    SecretStr,
+    StringConstraints,
+    ValidationError,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 
@@ -21,6 +32,9 @@ def split_commas(value: object) -> object:
 
 
 Origin = Annotated[str, AfterValidator(normalize_origin)]
+Origins = Annotated[tuple[Origin, ...], NoDecode, BeforeValidator(split_commas)]
+Networks = Annotated[tuple[IPvAnyNetwork, ...], NoDecode, BeforeValidator(split_commas)]
+DatabaseUrl = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^postgres(ql)?://")]
 Port = Annotated[int, Field(ge=0, le=65535)]
 Seconds = Annotated[float, Field(gt=0, allow_inf_nan=False)]
 
@@ -31,18 +45,18 @@ class EnvironmentSettings(BaseSettings):
 
 
 class DatabaseSettings(EnvironmentSettings):
-    database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False), BeforeValidator(str.strip)]
+    database_url: DatabaseUrl = Field(repr=False)
 
 
 class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     site_url: Origin
-    cors_origins: Annotated[list[Origin], NoDecode, BeforeValidator(split_commas)] = []
+    cors_origins: Origins = ()
     redis_url: RedisDsn | None = Field(default=None, repr=False)
 
     host: str = "127.0.0.1"
     port: Port = 8000
-    trusted_proxies: Annotated[list[str], NoDecode, BeforeValidator(split_commas)] = ["127.0.0.1", "::1"]
+    trusted_proxies: Networks = (ip_network("127.0.0.1"), ip_network("::1"))
 
     bcrypt_rounds: int = Field(default=10, ge=4, le=16)
     heartbeat_timeout_seconds: Seconds = 15
@@ -57,3 +71,15 @@ class Settings(DatabaseSettings):
     @property
     def heartbeat_timeout(self) -> timedelta:
         return timedelta(seconds=self.heartbeat_timeout_seconds)
+
+
+SettingsType = TypeVar("SettingsType", bound=EnvironmentSettings)
+
+
+def load_settings(settings_type: type[SettingsType]) -> SettingsType:
+    """Read `settings_type` from the environment, or exit with a line for each missing or invalid variable."""
+    try:
+        return settings_type()
+    except ValidationError as error:
+        lines = [f"  {'.'.join(map(str, item['loc'])).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("\n".join(["Invalid settings:", *lines])) from error

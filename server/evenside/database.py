@@ -1,3 +1,6 @@
+import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from functools import partial
 
@@ -5,6 +8,8 @@ import asyncpg
 from sqlalchemy import DateTime, MetaData, exc
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
+
+logger = logging.getLogger(__name__)
 
 # Short enough for a 503 to reach the app before its own 10 s request timeout.
 DATABASE_TIMEOUT_SECONDS = 4
@@ -43,3 +48,18 @@ def create_engine(database_url: str, query_timeout_seconds: float | None = DATAB
         pool_pre_ping=True,
         hide_parameters=True,
     )
+
+
+def log_database_error(operation: str, error: Exception) -> None:
+    # The error's text is left out, because PostgreSQL quotes column values in it.
+    cause = error.orig if isinstance(error, exc.DBAPIError) else error
+    logger.error("%s failed on the database: %s", operation, type(cause).__name__)
+
+
+@contextmanager
+def suppress_database_errors(operation: str) -> Iterator[None]:
+    """Log and suppress a database error of the block."""
+    try:
+        yield
+    except DATABASE_ERRORS as error:
+        log_database_error(operation, error)

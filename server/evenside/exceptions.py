@@ -52,6 +52,7 @@ class ServiceUnavailableError(ApiError):
     message = "The database is unavailable."
 
 
+COMMON_ERROR_TYPES: tuple[type[ApiError], ...] = (PayloadTooLargeError, InvalidRequestError, ServiceUnavailableError)
 RETRY_AFTER_HEADER = {"description": "Seconds until the limit ends.", "required": True, "schema": {"type": "integer"}}
 
 
@@ -59,7 +60,7 @@ def describe_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, A
     """Return an endpoint's OpenAPI `responses`: `error_types` and the errors that any endpoint can give."""
     responses: dict[int | str, dict[str, Any]] = {}
 
-    for error_type in dict.fromkeys((*error_types, PayloadTooLargeError, InvalidRequestError, ServiceUnavailableError)):
+    for error_type in error_types + COMMON_ERROR_TYPES:
         response = responses.setdefault(error_type.status_code, {"model": ErrorResponse, "description": ""})
         response["description"] = f"{response['description']} `{error_type.error_code}`: {error_type.message}".strip()
         if issubclass(error_type, RateLimitedError):

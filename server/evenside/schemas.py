@@ -1,5 +1,15 @@
-from pydantic import BaseModel, ConfigDict
+from typing import Annotated
+
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
+
+from evenside.text import normalize_code
+
+Code = Annotated[
+    str,
+    Field(min_length=1, max_length=64, description="Letter case, spaces and punctuation are ignored."),
+    AfterValidator(normalize_code),
+]
 
 
 class Schema(BaseModel):

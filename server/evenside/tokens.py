@@ -13,13 +13,17 @@ from evenside.exceptions import UnauthorizedError
 ALGORITHM = "HS256"
 
 
+def load_signing_key(context: Context) -> jwt.Key:
+    return jwt.Key.load(context.settings.secret_key.get_secret_value(), ALGORITHM)
+
+
 class TokenClaims(BaseModel):
     audience: ClassVar[str]
 
     def encode_token(self, context: Context, expires_at: datetime) -> str:
         payload = {**self.model_dump(mode="json"), "aud": self.audience, "exp": expires_at.timestamp()}
 
-        return jwt.encode(payload, context.settings.secret_key.get_secret_value(), ALGORITHM)
+        return jwt.encode(payload, load_signing_key(context), ALGORITHM)
 
     @classmethod
     def decode_token(cls, context: Context, token: str) -> Self:
@@ -27,7 +31,7 @@ class TokenClaims(BaseModel):
             # PyJWT would compare `exp` with the system clock, not the injected one.
             payload = jwt.decode(
                 token,
-                context.settings.secret_key.get_secret_value(),
+                load_signing_key(context),
                 [ALGORITHM],
                 audience=cls.audience,
                 options={"require": ["exp"], "verify_exp": False},
