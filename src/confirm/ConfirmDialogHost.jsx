@@ -12,7 +12,7 @@ import { acceptConfirmation, cancelConfirmation, confirmationStore } from './req
 
 export function ConfirmDialogHost() {
   const { t } = useTranslation();
-  const request = useSyncExternalStore(confirmationStore.subscribe, confirmationStore.getValue);
+  const { isPending, request } = useSyncExternalStore(confirmationStore.subscribe, confirmationStore.getSnapshot);
   const styles = useStyles();
 
   useEffect(() => cancelConfirmation, []);
@@ -22,7 +22,7 @@ export function ConfirmDialogHost() {
   }
 
   return (
-    <Overlay isVisible={request.isPending} label={request.title} position="center" onClose={cancelConfirmation}>
+    <Overlay isVisible={isPending} label={request.title} position="center" onClose={cancelConfirmation}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content} style={styles.dialog}>
         <Text role="heading" variant="heading">
           {request.title}

@@ -1,7 +1,7 @@
-import { createValueStore } from '@/utils/createValueStore';
+import { createSnapshotStore } from '@/utils/snapshotStore';
 
 // The last request stays in the store, so that the dialog keeps its text while it fades out.
-export const confirmationStore = createValueStore(null);
+export const confirmationStore = createSnapshotStore({ isPending: false, request: null });
 
 /**
  * The dialog is modal and would block Stop: end a run before calling this.
@@ -12,7 +12,7 @@ export const confirmationStore = createValueStore(null);
 export function requestConfirmation(options) {
   cancelConfirmation();
 
-  return new Promise((resolve) => confirmationStore.setValue({ ...options, isPending: true, resolve }));
+  return new Promise((resolve) => confirmationStore.setSnapshot({ isPending: true, request: { ...options, resolve } }));
 }
 
 export function acceptConfirmation() {
@@ -24,10 +24,10 @@ export function cancelConfirmation() {
 }
 
 function settleConfirmation(isConfirmed) {
-  const request = confirmationStore.getValue();
+  const { isPending, request } = confirmationStore.getSnapshot();
 
-  if (request?.isPending) {
-    confirmationStore.setValue({ ...request, isPending: false });
+  if (isPending) {
+    confirmationStore.setSnapshot({ isPending: false, request });
     request.resolve(isConfirmed);
   }
 }

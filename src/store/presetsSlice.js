@@ -1,13 +1,13 @@
 import { createAsyncThunk, createSlice, isFulfilled } from '@reduxjs/toolkit';
-import uuid from 'react-native-uuid';
 
 import { archivePresets, PresetError, readPresets, updatePresets } from '@/store/presetsStorage';
+import { createId } from '@/utils/createId';
 import { toLabelKey } from '@/utils/presetLabel';
 
 export const loadPresets = createAsyncThunk('presets/load', readPresets);
 
 /** Adds a preset, or replaces the one with `id`. Rejects with the code 'duplicateLabel' if another has its label. */
-export const savePreset = createAsyncThunk('presets/save', ({ id = uuid.v4(), ...fields }) =>
+export const savePreset = createAsyncThunk('presets/save', ({ id = createId(), ...fields }) =>
   updatePresets((presets) => {
     const labelKey = toLabelKey(fields.label);
     const otherPresets = presets.filter((preset) => preset.id !== id);

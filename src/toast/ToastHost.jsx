@@ -13,7 +13,7 @@ const DEFAULT_DURATION_MS = 6000;
 
 /** Toasts appear at the top and ignore touches, so that they never cover or block Stop. */
 export function ToastHost() {
-  const toast = useSyncExternalStore(toastStore.subscribe, toastStore.getValue);
+  const { toast } = useSyncExternalStore(toastStore.subscribe, toastStore.getSnapshot);
   const insets = useSafeAreaInsets();
   const styles = useStyles();
 

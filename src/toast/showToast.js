@@ -1,6 +1,6 @@
-import { createValueStore } from '@/utils/createValueStore';
+import { createSnapshotStore } from '@/utils/snapshotStore';
 
-export const toastStore = createValueStore(null);
+export const toastStore = createSnapshotStore({ toast: null });
 
 /**
  * Replaces the visible toast.
@@ -9,9 +9,9 @@ export const toastStore = createValueStore(null);
  * @param {'success' | 'info' | 'warning' | 'danger'} [variant]
  */
 export function showToast(message, variant = 'success') {
-  toastStore.setValue({ message, variant });
+  toastStore.setSnapshot({ toast: { message, variant } });
 }
 
 export function hideToast() {
-  toastStore.setValue(null);
+  toastStore.setSnapshot({ toast: null });
 }
