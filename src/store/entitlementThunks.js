@@ -1,12 +1,23 @@
 import { selectAccount } from '@/store/accountSlice';
 import { entitlementApi } from '@/store/api/entitlementApi';
-import { deliverySettled, selectIsDeliveryPending } from '@/store/entitlementSlice';
+import { deliverySettled, selectEntitlementStatus, selectIsDeliveryPending } from '@/store/entitlementSlice';
 
 const { endpoints } = entitlementApi;
 
 /** Updates the cache. Never rejects: after a failure the cache stays as it is. */
 export function refreshEntitlement() {
   return endpoints.getEntitlement.initiate(undefined, { forceRefetch: true, subscribe: false });
+}
+
+/** Resolves to the entitlement status. It waits for the server only if the cache is no longer valid. */
+export function checkEntitlement() {
+  return async (dispatch, getState) => {
+    if (selectEntitlementStatus(getState(), Date.now()) === 'unverified') {
+      await dispatch(refreshEntitlement());
+    }
+
+    return selectEntitlementStatus(getState(), Date.now());
+  };
 }
 
 /** The store keeps a purchase until it is finished, so it is finished only after the server has accepted it. */

@@ -27,3 +27,7 @@ export const entitlementApi = api.injectEndpoints({
 });
 
 export const { useGetOffersQuery } = entitlementApi;
+
+const selectEntitlementQuery = entitlementApi.endpoints.getEntitlement.select();
+
+export const selectIsRefreshingEntitlement = (state) => selectEntitlementQuery(state).isLoading;
