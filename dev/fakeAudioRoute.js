@@ -1,0 +1,22 @@
+const WIRED_ROUTE = { outputType: 'wired', isMono: false, outputLatencyMs: 0 };
+
+/** An `audioRoute` adapter that starts on wired headphones. `setRoute(changes)` simulates a route change. */
+export function createFakeAudioRoute() {
+  const listeners = new Set();
+  let route = WIRED_ROUTE;
+
+  return {
+    getRoute: async () => route,
+
+    subscribe(listener) {
+      listeners.add(listener);
+
+      return () => listeners.delete(listener);
+    },
+
+    setRoute(changes) {
+      route = { ...route, ...changes };
+      listeners.forEach((listener) => listener(route));
+    },
+  };
+}

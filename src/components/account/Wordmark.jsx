@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Logo } from '@/components/Logo';
+import { Text } from '@/components/Text';
+import { Spacing } from '@/theme/layout';
+
+export function Wordmark() {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.wordmark}>
+      <Logo width={48} />
+      <Text color="onHeader" variant="label">
+        {t('common:appName')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wordmark: { alignItems: 'center', flexDirection: 'row', gap: Spacing.md },
+});

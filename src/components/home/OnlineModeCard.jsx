@@ -1,0 +1,34 @@
+import { mdiAccessPoint } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { SessionModeCard } from '@/components/home/SessionModeCard';
+import { useOnlineSessionActions } from '@/hooks/useOnlineSessionActions';
+
+export function OnlineModeCard({ isOffline }) {
+  const { t } = useTranslation();
+  const { hasOpenSession, createSession, replaceSession, returnToSession } = useOnlineSessionActions();
+
+  if (hasOpenSession && !isOffline) {
+    return (
+      <SessionModeCard
+        description={t('account:home.sessionOpen')}
+        icon={mdiAccessPoint}
+        title={t('account:home.online')}
+      >
+        <Button title={t('account:home.returnToSession')} onPress={returnToSession} />
+        <Button title={t('account:home.replaceSession')} variant="outline" onPress={replaceSession} />
+      </SessionModeCard>
+    );
+  }
+
+  return (
+    <SessionModeCard
+      description={isOffline ? t('account:home.onlineNeedsConnection') : t('account:home.onlineDescription')}
+      icon={mdiAccessPoint}
+      isDisabled={isOffline}
+      title={t('account:home.online')}
+      onPress={createSession}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Spacing } from '@/theme/layout';
+
+export function ShortcutCard({ icon, title, description, onPress }) {
+  return (
+    <Card style={styles.card} onPress={onPress}>
+      <Icon color="primary" path={icon} size={26} />
+      <View>
+        <Text variant="label">{title}</Text>
+        <Text color="textSecondary" variant="caption">
+          {description}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Two cards share a row if their text fits. Otherwise each takes a row of its own.
+  card: { flexGrow: 1, flexShrink: 1, gap: Spacing.xs, minWidth: '47%' },
+});

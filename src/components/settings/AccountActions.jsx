@@ -1,0 +1,74 @@
+import { mdiLogout, mdiTrashCanOutline } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { RequestErrorNotice } from '@/components/account/RequestErrorNotice';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { Spinner } from '@/components/Spinner';
+import { requestConfirmation } from '@/confirm/requestConfirmation';
+import { useDeleteAccountMutation } from '@/store/api/accountApi';
+import { signOut } from '@/store/api/authApi';
+import { showToast } from '@/toast/showToast';
+
+export function AccountActions({ isOffline }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [sendDeleteRequest, { error, isLoading: isDeleting }] = useDeleteAccountMutation();
+
+  async function confirmSignOut() {
+    const isConfirmed = await requestConfirmation({
+      title: t('account:settings.signOutTitle'),
+      message: t('account:settings.signOutMessage'),
+      confirmLabel: t('account:settings.signOut'),
+    });
+
+    if (isConfirmed) {
+      dispatch(signOut());
+    }
+  }
+
+  async function deleteAccount() {
+    const result = await sendDeleteRequest();
+
+    if (!result.error) {
+      showToast(t('account:settings.accountDeleted'));
+    }
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await requestConfirmation({
+      title: t('account:settings.deleteTitle'),
+      message: t('account:settings.deleteMessage'),
+      confirmLabel: t('account:settings.deleteAccount'),
+      isDestructive: true,
+    });
+
+    if (isConfirmed) {
+      await deleteAccount();
+    }
+  }
+
+  return (
+    <>
+      {error && <RequestErrorNotice error={error} onRetry={deleteAccount} />}
+      <Card isList>
+        <ListRow
+          icon={mdiLogout}
+          isDisabled={isDeleting}
+          title={t('account:settings.signOut')}
+          trailing={null}
+          onPress={confirmSignOut}
+        />
+        <ListRow
+          isDestructive
+          icon={mdiTrashCanOutline}
+          isDisabled={isOffline || isDeleting}
+          title={t('account:settings.deleteAccount')}
+          trailing={isDeleting && <Spinner color="danger" size="small" />}
+          onPress={confirmDeletion}
+        />
+      </Card>
+    </>
+  );
+}

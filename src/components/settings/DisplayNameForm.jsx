@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RequestErrorNotice } from '@/components/account/RequestErrorNotice';
+import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormTextField';
+import { DISPLAY_NAME_MAX_LENGTH, displayNameSchema } from '@/forms/accountSchemas';
+import { useUpdateAccountMutation } from '@/store/api/accountApi';
+import { Spacing } from '@/theme/layout';
+import { showToast } from '@/toast/showToast';
+
+export function DisplayNameForm({ displayName, onClose }) {
+  const { t } = useTranslation();
+  const [updateAccount, { error, isLoading }] = useUpdateAccountMutation();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { displayName: displayName ?? '' },
+    mode: 'onChange',
+    resolver: zodResolver(displayNameSchema),
+  });
+
+  const submitForm = handleSubmit(async (changes) => {
+    const result = await updateAccount(changes);
+
+    if (!result.error) {
+      showToast(t('account:settings.displayNameSaved'));
+      onClose();
+    }
+  });
+
+  return (
+    <View style={styles.form}>
+      <FormTextField
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="name"
+        control={control}
+        enterKeyHint="done"
+        errorValues={{ maxLength: DISPLAY_NAME_MAX_LENGTH }}
+        hint={t('account:settings.displayNameHint')}
+        label={t('account:settings.displayName')}
+        name="displayName"
+        onSubmitEditing={submitForm}
+      />
+      {error && <RequestErrorNotice error={error} onRetry={submitForm} />}
+      <View style={styles.buttons}>
+        <Button isCompact style={styles.button} title={t('common:cancel')} variant="outline" onPress={onClose} />
+        <Button isCompact isLoading={isLoading} style={styles.button} title={t('common:save')} onPress={submitForm} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: Spacing.md, paddingHorizontal: Spacing.lg, paddingVertical: Spacing.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.md },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

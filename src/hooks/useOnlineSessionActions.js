@@ -1,0 +1,57 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { requestConfirmation } from '@/confirm/requestConfirmation';
+import { isEntitled } from '@/entitlement/cache';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOpenSession } from '@/hooks/useOpenSession';
+import { ROUTES } from '@/navigation/routes';
+import { endOnlineSession, useGetCurrentSessionQuery } from '@/store/api/sessionApi';
+
+// Another device of the account can open or end a session while this screen is shown.
+const POLL_INTERVAL_MS = 30000;
+
+export function useOnlineSessionActions() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  const { status: entitlementStatus } = useEntitlement();
+  const openSession = useOpenSession();
+  const { data: currentSession } = useGetCurrentSessionQuery(undefined, {
+    pollingInterval: POLL_INTERVAL_MS,
+    refetchOnMountOrArgChange: true,
+    skip: !isFocused || isOffline,
+  });
+
+  const createSession = () => openSession(ROUTES.ONLINE_SESSION);
+
+  // Needs no entitlement: an expiry never ends an open session.
+  const returnToSession = () => navigation.navigate(ROUTES.ONLINE_SESSION, { isReturning: true });
+
+  async function replaceSession() {
+    // Without an entitlement no new session can open, so the open one is kept and only the Paywall appears.
+    if (!isEntitled(entitlementStatus)) {
+      navigation.navigate(ROUTES.PAYWALL);
+
+      return;
+    }
+
+    const isConfirmed = await requestConfirmation({
+      title: t('account:home.replaceSessionTitle'),
+      message: t('account:home.replaceSessionMessage'),
+      confirmLabel: t('account:home.replaceSessionConfirm'),
+      isDestructive: true,
+    });
+
+    if (isConfirmed) {
+      dispatch(endOnlineSession(currentSession.id));
+      createSession();
+    }
+  }
+
+  return { hasOpenSession: Boolean(currentSession), createSession, replaceSession, returnToSession };
+}

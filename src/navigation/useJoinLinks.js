@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { ROUTES } from '@/navigation/routes';
+import { showToast } from '@/toast/showToast';
+import { parseJoinCode } from '@/utils/joinLink';
+
+/** Opens Join for a join link that launched the app or that arrives while it runs. */
+export function useJoinLinks({ navigation, isTherapistSessionOpen }) {
+  const { t } = useTranslation();
+
+  const openLink = useEffectEvent((url) => {
+    const joinCode = url && parseJoinCode(url);
+
+    if (!joinCode) {
+      return;
+    }
+
+    if (isTherapistSessionOpen) {
+      showToast(t('account:joinLinkIgnored'), 'info');
+    } else {
+      navigation.navigate(ROUTES.CLIENT, { joinCode });
+    }
+  });
+
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', ({ url }) => openLink(url));
+
+    Linking.getInitialURL().then((url) => openLink(url));
+
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { ClientFlow } from '@/components/client/ClientFlow';
+import { clientDeviceChanged, selectIsSignedIn } from '@/store/accountSlice';
+import { changeLanguage } from '@/store/languageThunks';
+
+export function ClientScreen({ navigation, route }) {
+  const dispatch = useDispatch();
+  const isSignedIn = useSelector(selectIsSignedIn);
+
+  // A therapist who tried the client's side and went back to Home opens on Home again.
+  useEffect(() => {
+    return isSignedIn ? navigation.addListener('beforeRemove', () => dispatch(clientDeviceChanged(false))) : undefined;
+  }, [dispatch, isSignedIn, navigation]);
+
+  return (
+    <ClientFlow
+      joinCode={route.params?.joinCode}
+      onExit={() => navigation.goBack()}
+      onJoined={() => dispatch(clientDeviceChanged(true))}
+      onLanguageChange={(languageCode) => dispatch(changeLanguage(languageCode))}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { mdiBookmarkOutline, mdiCogOutline, mdiHeadphones } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { HOME_MAX_WIDTH, HomeHero } from '@/components/home/HomeHero';
+import { OnlineModeCard } from '@/components/home/OnlineModeCard';
+import { SessionModeCard } from '@/components/home/SessionModeCard';
+import { ShortcutCard } from '@/components/home/ShortcutCard';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { Screen } from '@/components/Screen';
+import { EntitlementNotice } from '@/components/subscription/EntitlementNotice';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOpenSession } from '@/hooks/useOpenSession';
+import { usePaywallAfterSignIn } from '@/hooks/usePaywallAfterSignIn';
+import { ROUTES } from '@/navigation/routes';
+import { selectPresetCount } from '@/store/presetsSlice';
+import { Spacing } from '@/theme/layout';
+
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const openSession = useOpenSession();
+  const presetCount = useSelector(selectPresetCount);
+
+  usePaywallAfterSignIn();
+
+  return (
+    <Screen contentStyle={styles.content} hero={<HomeHero />} maxWidth={HOME_MAX_WIDTH}>
+      {isOffline && <OfflineBanner message={t('account:home.offline')} />}
+      <EntitlementNotice />
+      <SessionModeCard
+        description={t('account:home.inPersonDescription')}
+        icon={mdiHeadphones}
+        title={t('account:home.inPerson')}
+        onPress={() => openSession(ROUTES.IN_PERSON_SESSION)}
+      />
+      <OnlineModeCard isOffline={isOffline} />
+      <View style={styles.shortcuts}>
+        <ShortcutCard
+          description={
+            presetCount > 0 ? t('account:home.presetCount', { count: presetCount }) : t('account:home.presetsEmpty')
+          }
+          icon={mdiBookmarkOutline}
+          title={t('account:home.presets')}
+          onPress={() => navigation.navigate(ROUTES.PRESETS)}
+        />
+        <ShortcutCard
+          description={t('account:home.settingsDescription')}
+          icon={mdiCogOutline}
+          title={t('account:settings.title')}
+          onPress={() => navigation.navigate(ROUTES.SETTINGS)}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: Spacing.xl },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.lg },
+});

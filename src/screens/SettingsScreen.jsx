@@ -1,0 +1,58 @@
+import { mdiEmailOutline, mdiFileDocumentOutline, mdiLockOutline } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { AppLanguagePicker } from '@/components/account/AppLanguagePicker';
+import { ProfessionalUseNotice } from '@/components/account/ProfessionalUseNotice';
+import { Card } from '@/components/Card';
+import { Header } from '@/components/Header';
+import { ListRow } from '@/components/ListRow';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { Screen } from '@/components/Screen';
+import { AccountActions } from '@/components/settings/AccountActions';
+import { DisplayNameRow } from '@/components/settings/DisplayNameRow';
+import { SettingsSection } from '@/components/settings/SettingsSection';
+import { SubscriptionSection } from '@/components/subscription/SubscriptionSection';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOpenLegalPage } from '@/hooks/useOpenLegalPage';
+import { selectAccount } from '@/store/accountSlice';
+
+export function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  // Null while this screen animates out after a sign-out.
+  const account = useSelector(selectAccount);
+  const isOffline = useIsOffline();
+  const openLegalPage = useOpenLegalPage();
+
+  return (
+    <Screen header={<Header title={t('account:settings.title')} onBack={() => navigation.goBack()} />}>
+      {isOffline && <OfflineBanner message={t('account:settings.offline')} />}
+      <SettingsSection title={t('account:settings.account')}>
+        <Card isList>
+          <ListRow icon={mdiEmailOutline} subtitle={account?.email} title={t('account:welcome.email')} />
+          <DisplayNameRow displayName={account?.displayName} isDisabled={isOffline} />
+          <AppLanguagePicker variant="row" />
+        </Card>
+      </SettingsSection>
+      <SettingsSection title={t('account:settings.subscription')}>
+        <SubscriptionSection />
+      </SettingsSection>
+      <SettingsSection title={t('account:settings.about')}>
+        <ProfessionalUseNotice />
+        <Card isList>
+          <ListRow
+            icon={mdiLockOutline}
+            title={t('account:settings.privacy')}
+            onPress={() => openLegalPage('privacy')}
+          />
+          <ListRow
+            icon={mdiFileDocumentOutline}
+            title={t('account:settings.terms')}
+            onPress={() => openLegalPage('terms')}
+          />
+        </Card>
+      </SettingsSection>
+      <AccountActions isOffline={isOffline} />
+    </Screen>
+  );
+}

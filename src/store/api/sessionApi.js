@@ -1,0 +1,72 @@
+import { selectAccount } from '@/store/accountSlice';
+import { api, dispatchOnSuccess } from '@/store/api/api';
+import { joinCredentialsIssued } from '@/store/credentialsSlice';
+import { selectPendingEndSessionIds, sessionEndConfirmed, sessionEndRequested } from '@/store/onlineSessionSlice';
+
+async function sendPendingEnds({ dispatch, getState }, sendRequest) {
+  for (const sessionId of selectPendingEndSessionIds(getState())) {
+    const { error } = await sendRequest({ method: 'DELETE', url: `/sessions/${sessionId}` });
+
+    if (error && error.errorCode !== 'session_not_found') {
+      return { error };
+    }
+
+    dispatch(sessionEndConfirmed({ sessionId }));
+  }
+
+  return { data: null };
+}
+
+export const sessionApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** The account's open session, or null. A session that was ended on this device is not open. */
+    getCurrentSession: build.query({
+      async queryFn(_argument, { getState }, _options, sendRequest) {
+        const pendingEndSessionIds = selectPendingEndSessionIds(getState());
+        /** @type {{ data?: import('./schema').components['schemas']['OnlineSessionResponse'], error?: object }} */
+        const { data, error } = await sendRequest({ url: '/sessions/current' });
+
+        if (error) {
+          return error.errorCode === 'session_not_found' ? { data: null } : { error };
+        }
+
+        return { data: pendingEndSessionIds.includes(data.id) ? null : data };
+      },
+      providesTags: ['CurrentSession'],
+    }),
+    createSession: build.mutation({
+      async queryFn(_argument, queryApi, _options, sendRequest) {
+        // The server answers 409 while it considers the previous session open.
+        const { error } = await sendPendingEnds(queryApi, sendRequest);
+
+        return error ? { error } : sendRequest({ method: 'POST', url: '/sessions' });
+      },
+      onQueryStarted: dispatchOnSuccess(joinCredentialsIssued),
+      invalidatesTags: ['CurrentSession'],
+    }),
+    replaceSessionCredentials: build.mutation({
+      query: (sessionId) => ({ method: 'POST', url: `/sessions/${sessionId}/credentials` }),
+      onQueryStarted: dispatchOnSuccess(joinCredentialsIssued),
+      invalidatesTags: ['CurrentSession'],
+    }),
+    sendPendingEnds: build.mutation({
+      queryFn: (_argument, queryApi, _options, sendRequest) => sendPendingEnds(queryApi, sendRequest),
+    }),
+  }),
+});
+
+/** Ends the session on this device at once. `usePendingEndRetry` then tells the server until it confirms. */
+export function endOnlineSession(sessionId) {
+  return (dispatch, getState) => {
+    dispatch(sessionEndRequested({ sessionId, accountId: selectAccount(getState()).id }));
+    dispatch(sessionApi.util.upsertQueryEntries([{ endpointName: 'getCurrentSession', value: null }]));
+  };
+}
+
+export const {
+  useCreateSessionMutation,
+  useGetCurrentSessionQuery,
+  useLazyGetCurrentSessionQuery,
+  useReplaceSessionCredentialsMutation,
+  useSendPendingEndsMutation,
+} = sessionApi;
