@@ -22,13 +22,12 @@ export function Slider({ label, min, max, value, onChange }) {
 
   const handleKeyDown = (event) => {
     const rightStep = direction === 'rtl' ? -1 : 1;
+    // Home and End are left out, so that one key cannot jump to full volume.
     const valuesByKey = {
       ArrowDown: value - 1,
       ArrowLeft: value - rightStep,
       ArrowRight: value + rightStep,
       ArrowUp: value + 1,
-      End: max,
-      Home: min,
     };
 
     if (event.nativeEvent.key in valuesByKey) {

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from '@/components/Icon';
@@ -50,8 +50,8 @@ export const SwipeablePresetRow = memo(function SwipeablePresetRow({ preset }) {
   );
 
   return (
-    // Swipeable takes its direction from I18nManager, which follows the device and not the app's language.
-    <DirectionView direction={I18nManager.isRTL ? 'rtl' : 'ltr'}>
+    // Swipeable takes its direction from I18nManager, which the native projects keep left-to-right.
+    <DirectionView direction="ltr">
       <Swipeable
         ref={swipeableRef}
         overshootLeft={false}
