@@ -2,11 +2,13 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 
+import { Card } from '@/components/Card';
+import { LanguagePicker } from '@/components/LanguagePicker';
 import { LookControls } from '@/components/viewer/LookControls';
 import { PreviewOverlay } from '@/components/viewer/PreviewOverlay';
+import { SoundCheckCard } from '@/components/viewer/SoundCheckCard';
 import { ViewerCanvas } from '@/components/viewer/ViewerCanvas';
 import { ViewerOverlay } from '@/components/viewer/ViewerOverlay';
-import { ViewerPreferences } from '@/components/viewer/ViewerPreferences';
 import { getViewerState } from '@/components/viewer/viewerState';
 import { cancelConfirmation, requestConfirmation } from '@/confirm/requestConfirmation';
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
@@ -17,8 +19,8 @@ import { useLook } from '@/look/useLook';
 import { LookSettingsScreen } from '@/screens/LookSettingsScreen';
 
 /** Opens on Look settings if `storedLook` is null, as it is for a first-time client. */
-export function ViewerScreen({ session, storedLook, rejoin, actions, onClose, onLanguageChange, onLeave }) {
-  const { t } = useTranslation();
+export function ViewerScreen({ session, storedLook, rejoin, Actions, onClose, onLanguageChange, onLeave }) {
+  const { t, i18n } = useTranslation();
   const state = getViewerState(useSessionSnapshot(session));
   const { look, setLook, hasSaveFailed } = useLook(storedLook);
   const [isLookOpen, setIsLookOpen] = useState(!storedLook);
@@ -27,7 +29,7 @@ export function ViewerScreen({ session, storedLook, rejoin, actions, onClose, on
 
   async function confirmLeave() {
     // The dialog covers Pause.
-    if (isRunning) {
+    if (state.canPause) {
       session.pause();
     }
 
@@ -70,7 +72,7 @@ export function ViewerScreen({ session, storedLook, rejoin, actions, onClose, on
         <PreviewOverlay session={session} state={state} />
       ) : (
         <ViewerOverlay
-          actions={actions}
+          Actions={Actions}
           rejoin={rejoin}
           session={session}
           state={state}
@@ -84,8 +86,11 @@ export function ViewerScreen({ session, storedLook, rejoin, actions, onClose, on
   return (
     <LookSettingsScreen isOpen={isLookOpen} preview={canvas} onClose={closeLook}>
       <LookControls hasSaveFailed={hasSaveFailed} look={look} onChange={setLook} />
+      <SoundCheckCard session={session} />
       {!isRunning && (
-        <ViewerPreferences audioStatus={state.audioStatus} session={session} onLanguageChange={onLanguageChange} />
+        <Card isList>
+          <LanguagePicker value={i18n.language} variant="row" onChange={onLanguageChange} />
+        </Card>
       )}
     </LookSettingsScreen>
   );

@@ -1,17 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import uuid from 'react-native-uuid';
 
 import { createHttpClient } from '@/services/httpClient';
+import { createId } from '@/utils/createId';
 
 const STORAGE_KEY = 'clientDeviceId';
 
-const generatedDeviceId = uuid.v4();
+const generatedDeviceId = createId();
 
 async function getClientDeviceId() {
   try {
     const storedDeviceId = await AsyncStorage.getItem(STORAGE_KEY);
 
-    if (uuid.validate(storedDeviceId)) {
+    if (storedDeviceId) {
       return storedDeviceId;
     }
 

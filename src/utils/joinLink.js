@@ -1,16 +1,18 @@
-import { normalizeDigits } from '@/utils/normalizeDigits';
-
-// Soft hyphen, direction marks and zero-width characters, which messengers add around left-to-right text.
-const INVISIBLE_CHARACTERS = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+import { normalizeText } from '@/utils/normalizeText';
 
 // Includes the minus sign, and the long-vowel mark that a Japanese keyboard types for a hyphen.
 const SEPARATORS = /[\s\p{P}\u2212\u30fc]/gu;
 
-// Social apps insert a query string before the fragment, and some mail programs escape the "#".
-const JOIN_LINK = /\/join\/?(?:\?[^#\s]*)?(?:#|%23)((?:[a-z\d][ -]?){7}[a-z\d])(?![a-z\d])/i;
+// Social apps insert a query string before the fragment.
+const JOIN_LINK = /\/join\/?(?:\?[^#\s]*)?#((?:[a-z\d][ -]?){7}[a-z\d])(?![a-z\d])/i;
 
-function normalizeText(text) {
-  return normalizeDigits(text.normalize('NFKC')).replace(INVISIBLE_CHARACTERS, '');
+// Browsers percent-encode non-ASCII characters in a fragment, and some mail programs encode the "#".
+function decodeEscapes(text) {
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    return text;
+  }
 }
 
 /** Converts a typed or pasted join code, username or password to the form that the server generated. */
@@ -20,7 +22,7 @@ export function normalizeCredential(text) {
 
 /** Returns the code of the first join link in `text`, which may be a whole invitation, or null if it has none. */
 export function parseJoinCode(text) {
-  const match = JOIN_LINK.exec(normalizeText(text));
+  const match = JOIN_LINK.exec(normalizeText(decodeEscapes(text)));
 
   return match && normalizeCredential(match[1]);
 }

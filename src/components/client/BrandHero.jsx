@@ -1,20 +1,22 @@
 import { makeStyles } from '@rneui/themed';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Header } from '@/components/Header';
 import { LanguagePicker } from '@/components/LanguagePicker';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLanguage } from '@/i18n/useLanguage';
 import { Spacing } from '@/theme/layout';
 
-const MIN_HEIGHT_WITH_LOGO = 640;
-
+/** The header of Join and of the free tool's start page. It drops the logo whenever a form needs the space. */
 export function BrandHero({ title, subtitle, onBack, onLanguageChange }) {
   const language = useLanguage();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const styles = useStyles();
-  const isCompact = height < MIN_HEIGHT_WITH_LOGO;
+  const isCompact = isShortWindow || isKeyboardVisible;
 
   const languagePicker = (
     <View style={styles.languagePicker}>

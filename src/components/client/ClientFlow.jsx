@@ -8,10 +8,10 @@ import { JoinScreen } from '@/screens/JoinScreen';
  *
  * @param {object} props
  * @param {string} [props.joinCode] The code of the link that opened the flow. It never joins by itself.
- * @param {(session: object) => import('react').ReactNode} [props.renderViewerActions] Extends the Viewer's top bar.
+ * @param {Function} [props.ViewerActions] A component for the Viewer's top bar. It receives `session` and `canPause`.
  * @param {() => void} [props.onExit] Adds a Back button to Join.
  */
-export function ClientFlow({ joinCode: linkJoinCode, renderViewerActions, onExit, onJoined, onLanguageChange }) {
+export function ClientFlow({ joinCode: linkJoinCode, ViewerActions, onExit, onJoined, onLanguageChange }) {
   const { viewer, isJoining, error, setError, join, close } = useViewerConnection({ onJoined });
   const [joinCode, setJoinCode] = useState(linkJoinCode);
 
@@ -44,7 +44,7 @@ export function ClientFlow({ joinCode: linkJoinCode, renderViewerActions, onExit
   if (viewer) {
     return (
       <viewer.ViewerScreen
-        actions={renderViewerActions?.(viewer.session)}
+        Actions={ViewerActions}
         rejoin={{ isJoining, error, start: () => join(viewer.joinDetails) }}
         session={viewer.session}
         storedLook={viewer.storedLook}

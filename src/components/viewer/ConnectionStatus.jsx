@@ -9,7 +9,7 @@ import { Radius, Spacing } from '@/theme/layout';
 export function ConnectionStatus({ state }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const label = state.isConnected ? t('client:viewer.connected') : t(state.message.titleKey);
+  const label = t(state.statusKey);
 
   useAnnouncement(label);
 

@@ -18,23 +18,23 @@ export function LookControls({ look, hasSaveFailed, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
-  const getFieldProps = (field) => ({
+  const [shapeProps, backgroundProps, sizeProps] = ['shape', 'background', 'size'].map((field) => ({
     options: LOOK_OPTIONS[field].map((value) => ({ value, label: t(OPTION_KEYS[field][value]) })),
     value: look[field],
     onChange: (value) => onChange({ ...look, [field]: value }),
-  });
+  }));
 
   return (
     <Card style={styles.card}>
       {hasSaveFailed && <Notice message={t('client:look.saveFailed')} variant="warning" />}
-      <SegmentedControl label={t('client:look.shape')} {...getFieldProps('shape')} />
+      <SegmentedControl label={t('client:look.shape')} {...shapeProps} />
       <SwatchPicker
         label={t('client:look.color')}
         value={look.color}
         onChange={(color) => onChange({ ...look, color })}
       />
-      <SegmentedControl label={t('client:look.background')} {...getFieldProps('background')} />
-      <SegmentedControl label={t('client:look.size')} {...getFieldProps('size')} />
+      <SegmentedControl label={t('client:look.background')} {...backgroundProps} />
+      <SegmentedControl label={t('client:look.size')} {...sizeProps} />
     </Card>
   );
 }

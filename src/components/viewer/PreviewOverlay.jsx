@@ -14,7 +14,7 @@ export function PreviewOverlay({ session, state }) {
       <View style={styles.status}>
         <ConnectionStatus state={state} />
       </View>
-      {state.isRunning && <PauseButton isCompact session={session} />}
+      {state.canPause && <PauseButton isCompact session={session} />}
     </View>
   );
 }

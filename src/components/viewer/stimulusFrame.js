@@ -1,6 +1,6 @@
 import { getStimulusFadeIn, getStimulusPosition } from '@/stimulation/stimulus';
 
-export const RETURN_DURATION_MS = 900;
+const RETURN_DURATION_MS = 900;
 
 /**
  * What one frame draws. Positions run from -1 (left) to 1 (right). While the stimulus fades in, a copy at
@@ -34,7 +34,7 @@ function getReturnFrame(previousFrame, nowMs) {
 export function getNextFrame(previousFrame, run, nowMs) {
   'worklet';
 
-  const position = run && getStimulusPosition(run, nowMs);
+  const position = getStimulusPosition(run, nowMs);
 
   if (position === null) {
     return previousFrame.isMoving || previousFrame.returnOrigin ? getReturnFrame(previousFrame, nowMs) : previousFrame;

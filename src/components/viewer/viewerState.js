@@ -10,6 +10,9 @@ import {
   mdiWifiSync,
 } from '@mdi/js';
 
+import { isActivePhase } from '@/stimulation/runState';
+import { isSoundEnabled, isStimulusEnabled } from '@/stimulation/settings';
+
 const STATUS_MESSAGES = {
   connecting: { icon: mdiWifiSync, titleKey: 'client:viewer.connecting' },
   waiting: {
@@ -69,29 +72,37 @@ const SOUND_ONLY_MESSAGE = {
   textKey: 'client:viewer.soundOnly.message',
 };
 
-function getMessage({ status, closeCode, phase, pauseReason, settings }) {
-  if (status !== 'connected') {
-    return status === 'closed' ? CLOSE_MESSAGES[closeCode] : STATUS_MESSAGES[status];
+function getMessage({ status, closeCode, pauseReason, settings }) {
+  if (status === 'closed') {
+    return CLOSE_MESSAGES[closeCode];
   }
 
-  if (phase === 'paused') {
+  // A client who pauses during an outage needs to see that it worked.
+  const isPauseVisible = pauseReason === 'client' ? status !== 'retriesExhausted' : status === 'connected';
+
+  if (pauseReason && isPauseVisible) {
     return { icon: mdiPause, titleKey: 'client:viewer.paused.title', textKey: PAUSE_TEXT_KEYS[pauseReason] };
   }
 
-  return settings.outputMode === 'soundOnly' ? SOUND_ONLY_MESSAGE : null;
+  return STATUS_MESSAGES[status] ?? (isStimulusEnabled(settings) ? null : SOUND_ONLY_MESSAGE);
 }
 
 /** Derives what the Viewer shows from a viewer session's snapshot. A `message` takes the place of the stimulus. */
 export function getViewerState(snapshot) {
-  const { status, phase, audioStatus, settings } = snapshot;
+  const { status, phase, pauseReason, audioStatus, settings } = snapshot;
   const isConnected = status === 'connected' || status === 'waiting';
+  const isDisconnected = status === 'closed' || status === 'retriesExhausted';
+  const isRunning = isActivePhase(phase);
 
   return {
     message: getMessage(snapshot),
+    statusKey: isConnected ? 'client:viewer.connected' : STATUS_MESSAGES[status]?.titleKey,
     isConnected,
-    isDisconnected: status === 'closed' || status === 'retriesExhausted',
-    isRunning: phase === 'playing' || phase === 'interSetDelay',
+    isDisconnected,
+    isRunning,
+    // A run that an outage interrupted resumes by itself unless the client pauses it.
+    canPause: isRunning || (pauseReason === 'connection' && !isDisconnected),
     isBeforeFirstRun: isConnected && phase === 'idle',
-    audioStatus: isConnected && settings.outputMode !== 'lightOnly' ? audioStatus : 'ok',
+    audioStatus: isConnected && isSoundEnabled(settings) ? audioStatus : 'ok',
   };
 }

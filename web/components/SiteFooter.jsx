@@ -1,0 +1,44 @@
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
+
+import { PATHS } from '../paths';
+
+const LABEL_KEYS = {
+  [PATHS.privacy]: 'site:links.privacy',
+  [PATHS.terms]: 'site:links.terms',
+  [PATHS.deleteAccount]: 'site:links.deleteAccount',
+};
+
+export function SiteFooter() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View role="navigation" style={styles.footer}>
+      {Object.entries(LABEL_KEYS).map(([path, labelKey]) => (
+        <Touchable key={path} href={path} role="link" style={styles.link}>
+          <Text color="textSecondary" style={styles.label} variant="caption">
+            {t(labelKey)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles({
+  footer: {
+    columnGap: Spacing.lg,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginTop: 'auto',
+  },
+  link: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
+  label: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,23 @@
+import NetInfo from '@react-native-community/netinfo';
+import { useSyncExternalStore } from 'react';
+
+import { ClientFlow } from '@/components/client/ClientFlow';
+import { parseJoinCode } from '@/utils/joinLink';
+
+import { ViewerActions } from '../components/ViewerActions';
+import { changeSiteLanguage } from '../language';
+
+// Only isConnected is used. The reachability check would poll the site.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+function subscribeToFragment(listener) {
+  window.addEventListener('hashchange', listener);
+
+  return () => window.removeEventListener('hashchange', listener);
+}
+
+export function JoinPage() {
+  const joinCode = useSyncExternalStore(subscribeToFragment, () => parseJoinCode(window.location.href));
+
+  return <ClientFlow ViewerActions={ViewerActions} joinCode={joinCode} onLanguageChange={changeSiteLanguage} />;
+}

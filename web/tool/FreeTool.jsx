@@ -1,0 +1,55 @@
+import { makeStyles } from '@rneui/themed';
+import { useWindowDimensions, View } from 'react-native';
+
+import { LookControls } from '@/components/viewer/LookControls';
+import { ViewerCanvas } from '@/components/viewer/ViewerCanvas';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { useLocalSession } from '@/hooks/useLocalSession';
+import { useSessionSnapshot } from '@/hooks/useSessionSnapshot';
+import { useLook } from '@/look/useLook';
+import { isStimulusEnabled } from '@/stimulation/settings';
+
+import { useFullScreen } from '../hooks/useFullScreen';
+import { ToolOverlay } from './ToolOverlay';
+import { ToolPanel } from './ToolPanel';
+import { useToolShortcuts } from './useToolShortcuts';
+
+function ToolLayout({ session, initialLook }) {
+  const { settings } = useSessionSnapshot(session);
+  const { look, setLook, hasSaveFailed } = useLook(initialLook);
+  const { isFullScreen, toggleFullScreen } = useFullScreen();
+  const { width, height } = useWindowDimensions();
+  const styles = useStyles();
+  const isLandscape = width > height;
+
+  useKeepAwake();
+  useToolShortcuts(session, toggleFullScreen);
+
+  return (
+    <View style={[styles.tool, isLandscape && styles.landscapeTool]}>
+      <ViewerCanvas isFullScreen isStimulusVisible={isStimulusEnabled(settings)} look={look} session={session}>
+        <ToolOverlay isFullScreen={isFullScreen} session={session} onToggleFullScreen={toggleFullScreen} />
+      </ViewerCanvas>
+      {!isFullScreen && (
+        <View style={isLandscape ? styles.landscapePanel : styles.portraitPanel}>
+          <ToolPanel isLandscape={isLandscape} session={session}>
+            <LookControls hasSaveFailed={hasSaveFailed} look={look} onChange={setLook} />
+          </ToolPanel>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function FreeTool({ initialLook }) {
+  const session = useLocalSession();
+
+  return session && <ToolLayout initialLook={initialLook} session={session} />;
+}
+
+const useStyles = makeStyles((theme) => ({
+  tool: { backgroundColor: theme.colors.background, flex: 1 },
+  landscapeTool: { flexDirection: 'row' },
+  landscapePanel: { maxWidth: '50%', width: 390 },
+  portraitPanel: { flex: 3.2 },
+}));
