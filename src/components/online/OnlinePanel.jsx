@@ -1,0 +1,76 @@
+import { mdiClockAlertOutline, mdiLockClock } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+
+import { getClientStatus } from '@/components/online/clientStatus';
+import { CountdownNotice } from '@/components/online/CountdownNotice';
+import { InviteCard } from '@/components/online/InviteCard';
+import { JoinDetailsButton } from '@/components/online/JoinDetailsButton';
+import { getOnlineRunMessage } from '@/components/online/onlineRunMessage';
+import { StimulusPreview } from '@/components/online/StimulusPreview';
+import { useJoinDetails } from '@/components/online/useJoinDetails';
+import { useOnlineEndConfirmation } from '@/components/online/useOnlineEndConfirmation';
+import { PresetPicker } from '@/components/presets/PresetPicker';
+import { RunControls } from '@/components/session/RunControls';
+import { SessionActions } from '@/components/session/SessionActions';
+import { SessionControls } from '@/components/session/SessionControls';
+import { SessionCounters } from '@/components/session/SessionCounters';
+import { SessionLayout } from '@/components/session/SessionLayout';
+import { StatusChip } from '@/components/session/StatusChip';
+import { useSessionLayout } from '@/components/session/useSessionLayout';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { useSessionSnapshot } from '@/hooks/useSessionSnapshot';
+
+const EXPIRY_WARNING_MINUTES = 30;
+
+export function OnlinePanel({ onlineSession, session }) {
+  const { t } = useTranslation();
+  const snapshot = useSessionSnapshot(session);
+  const { isCompact, isTablet } = useSessionLayout();
+  const joinDetails = useJoinDetails(onlineSession);
+
+  useKeepAwake();
+  useOnlineEndConfirmation(session, onlineSession.id);
+
+  const { clientStatus, isRunInProgress, lockoutEndsAtMs, run, settings } = snapshot;
+  const isInviting = clientStatus === 'waiting' && !isRunInProgress;
+  const hasCounters = !isInviting || run !== null;
+
+  return (
+    <SessionLayout
+      chips={
+        <>
+          <StatusChip status={getClientStatus(snapshot)} />
+          {!isInviting && <JoinDetailsButton {...joinDetails} isCompact={isCompact} isDisabled={isRunInProgress} />}
+          <PresetPicker isDisabled={isRunInProgress} settings={settings} onSelect={session.updateSettings} />
+        </>
+      }
+      counters={hasCounters && <SessionCounters isCompact={isCompact} isLarge={isTablet} session={session} />}
+      runControls={<RunControls getMessage={getOnlineRunMessage} session={session} />}
+      title={t('online:title')}
+    >
+      <CountdownNotice
+        clock={Date}
+        endsAtMs={onlineSession.expiresAtMs}
+        icon={mdiClockAlertOutline}
+        maxMinutes={EXPIRY_WARNING_MINUTES}
+        messageKey="online:expiring"
+      />
+      {lockoutEndsAtMs !== null && (
+        <CountdownNotice
+          clock={performance}
+          endsAtMs={lockoutEndsAtMs}
+          icon={mdiLockClock}
+          messageKey="online:lockout"
+        />
+      )}
+      {isInviting ? (
+        <InviteCard {...joinDetails} title={t('online:invite.title')} />
+      ) : (
+        <StimulusPreview session={session} settings={settings} />
+      )}
+      <SessionControls hasLight session={session}>
+        <SessionActions session={session} />
+      </SessionControls>
+    </SessionLayout>
+  );
+}

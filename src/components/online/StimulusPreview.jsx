@@ -1,0 +1,52 @@
+import { mdiHeadphones } from '@mdi/js';
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Stimulus } from '@/components/viewer/Stimulus';
+import { DEFAULT_LOOK } from '@/look/look';
+import { isStimulusEnabled } from '@/stimulation/settings';
+import { VIEWER_BACKGROUNDS } from '@/theme/colors';
+import { Radius, Spacing } from '@/theme/layout';
+
+// The client's own look never leaves the client's device.
+const PREVIEW_LOOK = { ...DEFAULT_LOOK, size: 'L' };
+
+/** A small copy of the stimulus, driven by the run that the viewer reports. */
+export function StimulusPreview({ session, settings }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  if (!isStimulusEnabled(settings)) {
+    return (
+      <View style={styles.strip}>
+        <Icon color="accent" path={mdiHeadphones} size={18} />
+        <Text color="accent" variant="captionStrong">
+          {t('session:outputModes.soundOnly')}
+        </Text>
+      </View>
+    );
+  }
+
+  return (
+    <View accessible aria-label={t('online:viewer.preview')} role="img" style={styles.strip}>
+      <Stimulus look={PREVIEW_LOOK} session={session} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  strip: {
+    alignItems: 'center',
+    backgroundColor: VIEWER_BACKGROUNDS.dark,
+    borderColor: theme.colors.divider,
+    borderRadius: Radius.pill,
+    borderWidth: 1,
+    flexDirection: 'row',
+    gap: Spacing.sm,
+    height: 48,
+    justifyContent: 'center',
+  },
+}));

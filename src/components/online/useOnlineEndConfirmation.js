@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { useEndConfirmation } from '@/hooks/useEndConfirmation';
+import { endOnlineSession } from '@/store/api/sessionApi';
+import { showToast } from '@/toast/showToast';
+
+/** Ends the session for both sides. The advice for an unconfirmed Stop outlives the panel that normally shows it. */
+export function useOnlineEndConfirmation(session, sessionId) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+
+  useEndConfirmation({
+    session,
+    getMessage() {
+      const { clientStatus, isRunInProgress, unconfirmedCommand } = session.getSnapshot();
+      const isStopInDoubt = isRunInProgress && (clientStatus !== 'connected' || unconfirmedCommand === 'stop');
+
+      return isStopInDoubt ? t('online:messages.stopUnconfirmed') : t('online:endMessage');
+    },
+    onEnd() {
+      if (session.getSnapshot().isRunInProgress) {
+        showToast(t('online:messages.stopUnconfirmed'), 'danger');
+      }
+
+      session.end();
+      dispatch(endOnlineSession(sessionId));
+    },
+  });
+}

@@ -1,0 +1,50 @@
+import { mdiAlertCircleOutline, mdiAlertOutline } from '@mdi/js';
+import { useTheme } from '@rneui/themed';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { STATUS_COLORS } from '@/theme/colors';
+import { Radius, Spacing } from '@/theme/layout';
+
+const ICONS = { danger: mdiAlertCircleOutline, warning: mdiAlertOutline };
+
+/**
+ * The reserved line above Start and Stop. A long message grows upward, so the button below it stays in place.
+ *
+ * @param {{ message: import('./runMessage').RunMessage, action?: { title: string, onPress: () => void } }} props
+ */
+export function MessageLine({ message: { text, variant }, action }) {
+  const { theme } = useTheme();
+  const isPlain = variant === 'plain';
+  const { background, foreground } = isPlain ? { foreground: 'textSecondary' } : STATUS_COLORS[variant];
+
+  useAnnouncement(text);
+
+  return (
+    <View style={[styles.line, !isPlain && [styles.alert, { backgroundColor: theme.colors[background] }]]}>
+      {!isPlain && !action && <Icon color={foreground} path={ICONS[variant]} size={20} />}
+      <Text
+        color={foreground}
+        isCentered={isPlain}
+        maxFontSizeMultiplier={1.3}
+        role="status"
+        style={styles.text}
+        testID="run-message"
+        variant={isPlain ? 'caption' : 'captionStrong'}
+      >
+        {text}
+      </Text>
+      {!!action && <Button isCompact style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'center', flexDirection: 'row', gap: Spacing.sm, marginVertical: Spacing.sm, minHeight: 28 },
+  alert: { borderRadius: Radius.card, padding: Spacing.sm, paddingStart: Spacing.md },
+  text: { flex: 1 },
+  action: { maxWidth: '50%' },
+});

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+/** The hero's headphone or client status. Screen readers announce each change. */
+export function StatusChip({ status: { icon, labelKey, variant } }) {
+  const { t } = useTranslation();
+  const label = t(labelKey);
+
+  useAnnouncement(label);
+
+  return <Chip icon={icon} label={label} role="status" style={styles.chip} testID="session-status" variant={variant} />;
+}
+
+const styles = StyleSheet.create({ chip: { flexShrink: 1 } });
