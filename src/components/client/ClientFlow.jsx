@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useViewerConnection } from '@/components/client/useViewerConnection';
+import { getViewerState } from '@/components/viewer/viewerState';
 import { JoinScreen } from '@/screens/JoinScreen';
 
 /**
@@ -19,7 +20,7 @@ export function ClientFlow({ joinCode: linkJoinCode, ViewerActions, onExit, onJo
   const openLink = useEffectEvent((newJoinCode) => {
     setJoinCode(newJoinCode);
 
-    if (!viewer || viewer.session.getSnapshot().status === 'closed') {
+    if (!viewer || getViewerState(viewer.session.getSnapshot()).isDisconnected) {
       close();
     }
   });

@@ -10,6 +10,7 @@ import {
   mdiWifiSync,
 } from '@mdi/js';
 
+import { isClientSidePause } from '@/realtime/pauseReasons';
 import { isActivePhase } from '@/stimulation/runState';
 import { isSoundEnabled, isStimulusEnabled } from '@/stimulation/settings';
 
@@ -78,7 +79,7 @@ function getMessage({ status, closeCode, pauseReason, settings }) {
   }
 
   // A client who pauses during an outage needs to see that it worked.
-  const isPauseVisible = pauseReason === 'client' ? status !== 'retriesExhausted' : status === 'connected';
+  const isPauseVisible = isClientSidePause(pauseReason) ? status !== 'retriesExhausted' : status === 'connected';
 
   if (pauseReason && isPauseVisible) {
     return { icon: mdiPause, titleKey: 'client:viewer.paused.title', textKey: PAUSE_TEXT_KEYS[pauseReason] };
@@ -101,7 +102,7 @@ export function getViewerState(snapshot) {
     isDisconnected,
     isRunning,
     // A run that an outage interrupted resumes by itself unless the client pauses it.
-    canPause: isRunning || (pauseReason === 'connection' && !isDisconnected),
+    canPause: isRunning || (phase === 'paused' && !isClientSidePause(pauseReason) && !isDisconnected),
     isBeforeFirstRun: isConnected && phase === 'idle',
     audioStatus: isConnected && isSoundEnabled(settings) ? audioStatus : 'ok',
   };
