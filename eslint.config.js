@@ -98,7 +98,11 @@ module.exports = defineConfig([
     // React Native's codegen reads a TurboModule's interface from Flow syntax.
     files: ['modules/*/src/Native*.js'],
     languageOptions: { parser: hermesParser },
-    rules: { 'import/no-duplicates': 'off' },
+    rules: {
+      'import/no-duplicates': 'off',
+      'perfectionist/sort-imports': 'off',
+      'perfectionist/sort-named-imports': 'off',
+    },
   },
   { files: ['{web,dev/preview,e2e,benchmarks}/**'], languageOptions: { globals: globals.browser } },
   { files: ['**/*.config.js', '**/*.mjs', '{e2e,benchmarks,scripts}/**'], languageOptions: { globals: globals.node } },

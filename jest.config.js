@@ -9,13 +9,25 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
 ];
 
-module.exports = {
+const SHARED_OPTIONS = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/modules', '<rootDir>/test', '<rootDir>/web'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   testMatch: ['**/*.test.{js,jsx}'],
-  testTimeout: 60000,
   transform: { '\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+};
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    { ...SHARED_OPTIONS, displayName: 'ios' },
+    {
+      ...SHARED_OPTIONS,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/test/native/*.test.{js,jsx}'],
+    },
+  ],
 };
