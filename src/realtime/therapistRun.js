@@ -3,6 +3,9 @@ import { createSessionTimer } from '@/stimulation/sessionTimer';
 
 import { isClientSidePause } from './pauseReasons';
 import { createReportedRun } from './reportedRun';
+import { trimRun } from './trimRun';
+
+const COMMANDS_BY_INTENT = { running: 'start', paused: 'pause', stopped: 'stop' };
 
 /**
  * Reconciles the therapist's intent ('running', 'paused' or 'stopped') with what the viewer reports.
@@ -34,7 +37,6 @@ export function createTherapistRun({ timeouts, sendCommand }) {
   function applyIntentToReportedRun() {
     if (runIntent === 'paused') {
       reportedRun.pause();
-      runIntent = reportedRun.getState().phase === 'finished' ? 'stopped' : 'paused';
     } else if (runIntent === 'stopped') {
       reportedRun.stop();
     }
@@ -97,18 +99,29 @@ export function createTherapistRun({ timeouts, sendCommand }) {
     if (hasViewerLostRun) {
       setPauseReason('clientReloaded');
     } else if (phase === 'paused') {
+      // The report is the authority on the client's side: a Resume may have played without a confirmation.
+      pauseReason = isClientSidePause(pauseReason) ? null : pauseReason;
       setPauseReason(isClientSidePause(report.pauseReason) ? report.pauseReason : 'connection', lastContactAtMs);
     }
+  }
+
+  // Only a report ends a run. The copy can reach its end during an outage although the viewer paused before it.
+  function getPhase(reportedPhase) {
+    if (runIntent === 'paused') {
+      return 'paused';
+    }
+
+    return runIntent === 'running' && !isActivePhase(reportedPhase) ? 'playing' : reportedPhase;
   }
 
   function getUnconfirmedCommand() {
     const isOverdue = pendingSentAt !== null && performance.now() - pendingSentAt >= timeouts.confirmationTimeoutMs;
 
-    if (!isOverdue || runIntent === 'paused' || !isInProgress()) {
+    if (!isOverdue || !isInProgress()) {
       return null;
     }
 
-    return runIntent === 'running' ? 'start' : 'stop';
+    return COMMANDS_BY_INTENT[runIntent];
   }
 
   return {
@@ -127,10 +140,11 @@ export function createTherapistRun({ timeouts, sendCommand }) {
 
     resume(settings, isAutomatic) {
       reportedRun.updateSettings(settings);
-      applyIntentToReportedRun();
 
-      if (runIntent === 'paused') {
-        issueCommand('resume', 'running', { run: reportedRun.getRun(), isAutomatic });
+      if (reportedRun.getState().phase === 'finished') {
+        stop();
+      } else {
+        issueCommand('resume', 'running', { run: trimRun(reportedRun.getRun(), reportedRun.getTimeMs()), isAutomatic });
       }
     },
 
@@ -162,6 +176,8 @@ export function createTherapistRun({ timeouts, sendCommand }) {
       }
 
       if (report.run !== null && (runId === null || report.runId === runId)) {
+        // A Start whose confirmation was lost did play.
+        wasStartRefused &&= reportedRun.getRun() !== null;
         sessionTimer.start(report.sessionElapsedMs);
         reportedRun.applyReport(report);
       }
@@ -185,11 +201,10 @@ export function createTherapistRun({ timeouts, sendCommand }) {
 
     getStatus() {
       const reportedPhase = reportedRun.getState().phase;
-      const isAwaitingReport = runIntent === 'running' && !isActivePhase(reportedPhase);
 
       return {
         run: reportedRun.getRun(),
-        phase: isAwaitingReport ? 'playing' : reportedPhase,
+        phase: getPhase(reportedPhase),
         isRunInProgress: isInProgress(),
         isViewerPlaying: reportedPhase === 'playing',
         pauseReason: runIntent === 'paused' ? pauseReason : null,

@@ -23,6 +23,7 @@ export function createTherapistSession({ config, sessionId, accessToken }) {
   let heartbeatSentAtMs = -Infinity;
   let latestReport = null;
   let lockoutEndsAtMs = -Infinity;
+  let isClientSocketOpen = false;
   let hasTakenControl = false;
   let isInBackground = false;
 
@@ -50,6 +51,9 @@ export function createTherapistSession({ config, sessionId, accessToken }) {
 
     return {
       ...runStatus,
+      // A viewer pauses by itself when its socket closes.
+      unconfirmedCommand:
+        runStatus.unconfirmedCommand === 'pause' && !isClientSocketOpen ? null : runStatus.unconfirmedCommand,
       settings,
       isStartLocked,
       canStart: canCommand && !runStatus.isRunInProgress && !isStartLocked,
@@ -131,6 +135,7 @@ export function createTherapistSession({ config, sessionId, accessToken }) {
   }
 
   function handlePresence({ clientConnected, clientLeaseId, lockoutRemainingMs }) {
+    isClientSocketOpen = clientConnected;
     lockoutEndsAtMs = performance.now() + lockoutRemainingMs;
 
     if (monitor.recordClientLease(clientLeaseId)) {
@@ -199,6 +204,9 @@ export function createTherapistSession({ config, sessionId, accessToken }) {
 
       if (isInBackground) {
         therapistRun.pause('therapistBackground');
+      } else if (['reconnecting', 'retriesExhausted'].includes(connection.getStatus())) {
+        // A suspended app makes no connection attempts, so that time does not count toward the retry limit.
+        connection.open();
       }
 
       refreshState();

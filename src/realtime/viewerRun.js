@@ -1,18 +1,9 @@
 import { isActivePhase, isInProgressPhase } from '@/stimulation/runState';
 import { createSessionTimer } from '@/stimulation/sessionTimer';
 import { DEFAULT_SETTINGS, isStimulusEnabled, mergeSettings } from '@/stimulation/settings';
-import { getRunPosition } from '@/stimulation/timeline';
 
 import { isClientSidePause } from './pauseReasons';
-
-// Enough to reach beyond the heartbeat deadline at the highest speed.
-const REPORTED_SEGMENT_COUNT = 5;
-
-function trimRun(run, nowMs) {
-  const { segmentIndex } = getRunPosition(run, nowMs);
-
-  return { ...run, segments: run.segments.slice(segmentIndex, segmentIndex + REPORTED_SEGMENT_COUNT) };
-}
+import { trimRun } from './trimRun';
 
 /** Decides what each therapist message and each local pause does to the viewer's engine. */
 export function createViewerRun({ engine, timeouts }) {
@@ -20,7 +11,7 @@ export function createViewerRun({ engine, timeouts }) {
   let settings = DEFAULT_SETTINGS;
   let appliedSentAt = null;
   // Kept for a therapist device that takes over after this viewer has reloaded.
-  let maxSetCount = 0;
+  let therapistSetCount = 0;
   let runId = null;
   let pauseReason = null;
   let clientPausedAtMs = -Infinity;
@@ -89,7 +80,7 @@ export function createViewerRun({ engine, timeouts }) {
     const deadlineMs = Math.min(engine.getTimeMs(), message.viewerTimeMs ?? -Infinity) + timeouts.heartbeatTimeoutMs;
 
     appliedSentAt = message.sentAt;
-    maxSetCount = Math.max(maxSetCount, message.setCount);
+    therapistSetCount = Math.max(therapistSetCount, message.setCount);
 
     // Every message carries the intent, so a heartbeat repairs a lost stop or pause.
     if (message.runIntent === 'stopped' && isInProgressPhase(engine.getState().phase)) {
@@ -98,7 +89,10 @@ export function createViewerRun({ engine, timeouts }) {
       pause('therapist');
     }
 
-    applySettings(message.settings);
+    // A device that has had no report yet may be taking over, and has not adopted the current settings.
+    if (message.viewerTimeMs !== null) {
+      applySettings(message.settings);
+    }
 
     if ((message.type === 'start' || message.type === 'resume') && canStartPlayback(message)) {
       startPlayback(message, deadlineMs);
@@ -130,7 +124,7 @@ export function createViewerRun({ engine, timeouts }) {
         appliedSentAt,
         runId,
         run: run && trimRun(run, sentAt),
-        setCount: Math.max(engine.getState().setCount, maxSetCount),
+        setCount: run === null ? therapistSetCount : engine.getState().setCount,
         sessionElapsedMs: sessionTimer.getElapsedMs(),
         pauseReason: getPauseReason(),
         isInBackground,

@@ -1,9 +1,10 @@
 import { createPlayback } from '@/stimulation/playback';
-import { isActivePhase } from '@/stimulation/runState';
+import { isInProgressPhase } from '@/stimulation/runState';
 import { isSoundEnabled } from '@/stimulation/settings';
 import { createSnapshotStore } from '@/utils/snapshotStore';
 
 import { createConnection } from './connection';
+import { isClientSidePause } from './pauseReasons';
 import { getTimeouts } from './timeouts';
 import { createViewerRun } from './viewerRun';
 
@@ -65,8 +66,10 @@ export function createViewerSession({ adapters }) {
   }
 
   // Headphones that are plugged in during a run stay silent until the therapist's next Start or Resume.
-  function updateMute() {
-    const nextIsMuted = playback.getOutputType() === 'speaker' || (isMuted && isActivePhase(engine.getState().phase));
+  function updateMute({ isManualResume = false } = {}) {
+    const canContinueByItself =
+      isInProgressPhase(engine.getState().phase) && !isClientSidePause(viewerRun.getPauseReason());
+    const nextIsMuted = playback.getOutputType() === 'speaker' || (isMuted && canContinueByItself && !isManualResume);
 
     if (nextIsMuted !== isMuted) {
       isMuted = nextIsMuted;
@@ -87,8 +90,9 @@ export function createViewerSession({ adapters }) {
       (key) => snapshot[key] !== store.getSnapshot()[key],
     );
 
-    if (mustReport || hasChanged || performance.now() - reportSentAtMs >= timeouts.heartbeatIntervalMs) {
-      reportSentAtMs = performance.now();
+    // Only the wall clock advances while a device sleeps. An emit on waking makes the socket notice its ping timeout.
+    if (mustReport || hasChanged || Math.abs(Date.now() - reportSentAtMs) >= timeouts.heartbeatIntervalMs) {
+      reportSentAtMs = Date.now();
       connection.send('heartbeat', { ...viewerRun.createReport(), audioStatus: snapshot.audioStatus });
     }
 
@@ -114,6 +118,7 @@ export function createViewerSession({ adapters }) {
     }
 
     therapistMessageAtMs = performance.now();
+    updateMute({ isManualResume: message.type === 'resume' && !message.isAutomatic });
     viewerRun.applyMessage(message);
     // The reply confirms the command, and replaces the heartbeat timer while the system throttles it.
     refreshState({ mustReport: true });

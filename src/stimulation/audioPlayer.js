@@ -103,5 +103,11 @@ export function createAudioPlayer({ context, setEndedListener, onSourceEnded }) 
     }
   }
 
-  return { preparePass: getPassBuffer, scheduleRun, cancelRun: () => loopsByKey.forEach(cancelLoop), playBeep };
+  return {
+    getSourceCount: () => connectedSources.size,
+    preparePass: getPassBuffer,
+    scheduleRun,
+    cancelRun: () => loopsByKey.forEach(cancelLoop),
+    playBeep,
+  };
 }

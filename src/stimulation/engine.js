@@ -8,6 +8,10 @@ import { getRunState, isActivePhase } from './runState';
 const SCHEDULING_LEAD_MS = 30;
 const REFRESH_INTERVAL_MS = 100;
 
+// Each change replaces the next source, and a cancelled native source keeps its buffer until its start time.
+// Above this count, the changes of a dragged slider apply once per tick.
+const MAX_UNTHROTTLED_SOURCE_COUNT = 8;
+
 /**
  * Holds one run and plays it on an audio context that stays open until `dispose`, because Bluetooth headsets drop
  * the first second after idling.
@@ -22,10 +26,12 @@ export function createEngine({ audio, onTick }) {
   const player = createAudioPlayer({ context, setEndedListener: audio.setEndedListener, onSourceEnded: handleTick });
   const refreshTimer = setInterval(handleTick, REFRESH_INTERVAL_MS);
   let run = null;
+  let pendingSettings = null;
   let isMuted = false;
   let isDisposed = false;
 
   const getState = () => getRunState(run, clock.getTimeMs());
+  const isActive = () => isActivePhase(getState().phase);
 
   function resumeAudio() {
     // A context that fails to resume is reported through `isAudioStalled`.
@@ -52,6 +58,7 @@ export function createEngine({ audio, onTick }) {
 
   function handleTick() {
     if (!isDisposed) {
+      applyPendingSettings();
       setRun(run);
       onTick();
     }
@@ -61,6 +68,19 @@ export function createEngine({ audio, onTick }) {
     alignClock();
 
     return Math.ceil(clock.getTimeMs()) + SCHEDULING_LEAD_MS;
+  }
+
+  function applyPendingSettings() {
+    if (pendingSettings === null) {
+      return;
+    }
+
+    if (isActive()) {
+      player.preparePass(pendingSettings);
+    }
+
+    setRun(updateRunSettings(run, pendingSettings, getSchedulingTimeMs()));
+    pendingSettings = null;
   }
 
   /** Does the slow work of a start or resume first, and returns the time of the first beep. */
@@ -95,11 +115,11 @@ export function createEngine({ audio, onTick }) {
     stop: () => setRun(stopRun(run, clock.getTimeMs())),
 
     updateSettings(settings) {
-      if (isActivePhase(getState().phase)) {
-        player.preparePass(settings);
-      }
+      pendingSettings = settings;
 
-      setRun(updateRunSettings(run, settings, getSchedulingTimeMs()));
+      if (!isActive() || player.getSourceCount() < MAX_UNTHROTTLED_SOURCE_COUNT) {
+        applyPendingSettings();
+      }
     },
 
     extendDeadline(deadlineMs) {
@@ -116,7 +136,7 @@ export function createEngine({ audio, onTick }) {
       resumeAudio();
 
       // Beeps queued on a stalled context would all play at once when it resumes.
-      if (!isActivePhase(getState().phase) && !clock.isAudioStalled()) {
+      if (!isActive() && !clock.isAudioStalled()) {
         player.playBeep(settings, side);
       }
     },

@@ -67,7 +67,7 @@ export function startRun(settings, nowMs, setCount = 0) {
 /** Applies `settings` from the first pass that starts after `nowMs`. */
 export function updateRunSettings(run, settings, nowMs) {
   if (!isInProgressPhase(getRunState(run, nowMs).phase)) {
-    return run;
+    return run && { ...run, settings };
   }
 
   const position = getRunPosition(run, nowMs);
