@@ -14,6 +14,6 @@
   <body>
     <noscript>Evenside needs JavaScript. Turn it on and reload this page.</noscript>
     <main id="root"></main>
-    <script type="module" src="/main.jsx"></script>
+    <script type="module" src="/main.js"></script>
   </body>
 </html>

@@ -8,17 +8,12 @@ function createLegalRoute(page, titleKey) {
   };
 }
 
-// Every page is its own document and chunk, and loads only the translation namespaces that it uses.
+// Every page is its own chunk, and loads only the translation namespaces that it uses.
 const ROUTES = {
   [PATHS.tool]: {
     titleKey: 'site:tool.title',
     namespaces: ['client', 'session'],
     loadPage: () => import('./pages/ToolPage').then(({ ToolPage }) => <ToolPage />),
-  },
-  [PATHS.join]: {
-    titleKey: 'client:join.title',
-    namespaces: ['client'],
-    loadPage: () => import('./pages/JoinPage').then(({ JoinPage }) => <JoinPage />),
   },
   [PATHS.privacy]: createLegalRoute('privacy', 'legal:privacy.title'),
   [PATHS.terms]: createLegalRoute('terms', 'legal:terms.title'),
@@ -31,6 +26,6 @@ const NOT_FOUND_ROUTE = {
   loadPage: () => import('./pages/NotFoundPage').then(({ NotFoundPage }) => <NotFoundPage />),
 };
 
-export function getRoute(pathname) {
-  return ROUTES[pathname] ?? ROUTES[pathname.replace(/\/$/, '')] ?? NOT_FOUND_ROUTE;
+export function getRoute(path) {
+  return ROUTES[path] ?? NOT_FOUND_ROUTE;
 }

@@ -6,6 +6,7 @@ import { parseJoinCode } from '@/utils/joinLink';
 
 import { ViewerActions } from '../components/ViewerActions';
 import { changeSiteLanguage } from '../language';
+import { PATHS } from '../paths';
 
 // Only isConnected is used. The reachability check would poll the site.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -17,7 +18,7 @@ function subscribeToFragment(listener) {
 }
 
 export function JoinPage() {
-  const joinCode = useSyncExternalStore(subscribeToFragment, () => parseJoinCode(window.location.href));
+  const joinCode = useSyncExternalStore(subscribeToFragment, () => parseJoinCode(PATHS.join + window.location.hash));
 
   return <ClientFlow ViewerActions={ViewerActions} joinCode={joinCode} onLanguageChange={changeSiteLanguage} />;
 }

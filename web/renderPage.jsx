@@ -3,11 +3,11 @@ import { createRoot } from 'react-dom/client';
 import { createBrowserAdapters } from './adapters';
 import './fonts/fonts.css';
 import { initSiteLanguage } from './language';
-import { getRoute } from './routes';
 import { Site } from './Site';
 import './site.css';
 
-async function renderRoute({ loadPage, namespaces, titleKey }) {
+/** Renders the element that `loadPage` returns or resolves to, once `namespaces` of one language have loaded. */
+export async function renderPage({ loadPage, namespaces, titleKey }) {
   const [page] = await Promise.all([loadPage(), initSiteLanguage(namespaces)]);
 
   createRoot(document.getElementById('root')).render(
@@ -16,5 +16,3 @@ async function renderRoute({ loadPage, namespaces, titleKey }) {
     </Site>,
   );
 }
-
-renderRoute(getRoute(window.location.pathname));

@@ -1,0 +1,19 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="robots" content="noindex" />
+    <meta name="referrer" content="no-referrer" />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#0f5c63" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#12383d" media="(prefers-color-scheme: dark)" />
+    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <title>Join your session · Evenside</title>
+  </head>
+  <body>
+    <noscript>Evenside needs JavaScript. Turn it on and reload this page.</noscript>
+    <main id="root"></main>
+    <script type="module" src="/join.jsx"></script>
+  </body>
+</html>
