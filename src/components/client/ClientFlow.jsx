@@ -9,11 +9,19 @@ import { JoinScreen } from '@/screens/JoinScreen';
  *
  * @param {object} props
  * @param {string} [props.joinCode] The code of the link that opened the flow. It never joins by itself.
+ * @param {(body: object) => Promise<object>} props.sendJoinRequest `POST /sessions/join`. Rejects with an `ApiError`.
  * @param {Function} [props.ViewerActions] A component for the Viewer's top bar. It receives `session` and `canPause`.
  * @param {() => void} [props.onExit] Adds a Back button to Join.
  */
-export function ClientFlow({ joinCode: linkJoinCode, ViewerActions, onExit, onJoined, onLanguageChange }) {
-  const { viewer, isJoining, error, setError, join, close } = useViewerConnection({ onJoined });
+export function ClientFlow({
+  joinCode: linkJoinCode,
+  sendJoinRequest,
+  ViewerActions,
+  onExit,
+  onJoined,
+  onLanguageChange,
+}) {
+  const { viewer, isJoining, error, setError, join, close } = useViewerConnection({ sendJoinRequest, onJoined });
   const [joinCode, setJoinCode] = useState(linkJoinCode);
 
   // A link that arrives during a session must not interrupt it.

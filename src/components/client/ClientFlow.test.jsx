@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
-import { ClientFlow } from '@/components/client/ClientFlow';
 import { DEFAULT_LOOK } from '@/look/look';
 import { saveLook } from '@/look/lookStorage';
 import { createViewerSession } from '@/realtime/viewerSession';
+import { ClientScreen } from '@/screens/ClientScreen';
 
 import { createErrorResponse, NO_RESPONSE } from '../../../test/fakeApi';
 import { setIsConnected } from '../../../test/fakeNetInfo';
@@ -29,7 +29,7 @@ async function renderClientFlow({ joinCode, response = { data: LEASE }, isFirstV
     await saveLook(DEFAULT_LOOK);
   }
 
-  const result = await renderWithProviders(({ route }) => <ClientFlow joinCode={route.params.joinCode} />, {
+  const result = await renderWithProviders(ClientScreen, {
     isSignedIn: false,
     params: { joinCode },
     responses: { [JOIN_ROUTE]: response },

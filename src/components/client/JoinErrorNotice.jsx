@@ -9,6 +9,7 @@ const MESSAGE_KEYS = {
   clipboard_unavailable: 'client:join.errors.clipboardUnavailable',
   join_locked: 'client:join.errors.locked',
   link_not_found: 'client:join.errors.linkNotFound',
+  viewer_unavailable: 'client:join.errors.viewerUnavailable',
 };
 
 function getMessage(t, error, isLink) {

@@ -3,8 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { loadLook } from '@/look/lookStorage';
 import { createViewerSession } from '@/realtime/viewerSession';
 import { useAdapters } from '@/services/AdaptersContext';
-import { toApiError } from '@/services/httpClient';
-import { joinSession } from '@/services/joinSession';
+import { getClientDeviceId } from '@/services/clientDeviceId';
 
 // A separate chunk on the site, so that the Join form does not wait for Reanimated.
 const loadViewerScreen = () => import('@/screens/ViewerScreen');
@@ -13,7 +12,7 @@ const loadViewerScreen = () => import('@/screens/ViewerScreen');
  * Owns the viewer session from the Join tap until `close` or unmount. `viewer` is null until a join has succeeded, and
  * then `{ session, joinDetails, storedLook, ViewerScreen }`.
  */
-export function useViewerConnection({ onJoined }) {
+export function useViewerConnection({ sendJoinRequest, onJoined }) {
   const adapters = useAdapters();
   const sessionRef = useRef(null);
   const [viewer, setViewer] = useState(null);
@@ -48,7 +47,7 @@ export function useViewerConnection({ onJoined }) {
     try {
       // Connecting waits for the screen, so that no sound can play without its Pause button.
       const [lease, storedLook, { ViewerScreen }] = await Promise.all([
-        joinSession(adapters.config, joinDetails),
+        getClientDeviceId().then((clientDeviceId) => sendJoinRequest({ ...joinDetails, clientDeviceId })),
         loadLook(),
         loadViewerScreen(),
       ]);
@@ -59,7 +58,8 @@ export function useViewerConnection({ onJoined }) {
         onJoined?.();
       }
     } catch (joinError) {
-      setError({ ...toApiError(joinError), receivedAtMs: Date.now() });
+      // A failed import has no errorCode.
+      setError({ errorCode: 'viewer_unavailable', ...joinError, receivedAtMs: Date.now() });
 
       if (!viewer) {
         disposeSession();
