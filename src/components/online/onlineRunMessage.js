@@ -25,6 +25,7 @@ function listConditions(snapshot) {
 
   return [
     [unconfirmedCommand === 'stop', 'online:messages.stopUnconfirmed', 'danger'],
+    [unconfirmedCommand === 'pause', 'online:messages.pauseUnconfirmed', 'danger'],
     [connectionStatus === 'retriesExhausted', 'online:messages.retriesExhausted', 'danger'],
     [pauseReason in PAUSE_KEYS, PAUSE_KEYS[pauseReason], 'warning'],
     [connectionStatus === 'reconnecting', 'online:messages.reconnecting', 'warning'],

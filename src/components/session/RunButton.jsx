@@ -7,10 +7,10 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useSessionSnapshot } from '@/hooks/useSessionSnapshot';
-import { Radius, Spacing } from '@/theme/layout';
+import { CONTROL_HEIGHT, Radius, Spacing } from '@/theme/layout';
 
 /** Start and Stop are one element, so that a screen reader's focus stays on it. Stop acts on touch-down. */
-export function RunButton({ session }) {
+export function RunButton({ session, isCompact }) {
   const { t } = useTranslation();
   const { canStart, isRunInProgress } = useSessionSnapshot(session);
   const styles = useStyles();
@@ -49,14 +49,14 @@ export function RunButton({ session }) {
   return (
     <Touchable
       isDisabled={!isRunInProgress && !canStart}
-      style={[styles.button, isRunInProgress && styles.stopButton]}
+      style={[styles.button, isCompact && styles.compactButton, isRunInProgress && styles.stopButton]}
       onPointerDown={handlePressDown}
       onPress={handlePress}
       onPressIn={handlePressIn}
       onTouchStart={handlePressDown}
     >
-      <Icon color="onPrimary" path={isRunInProgress ? mdiStop : mdiPlay} size={32} />
-      <Text color="onPrimary" maxFontSizeMultiplier={1.4} selectable={false} variant="title">
+      <Icon color="onPrimary" path={isRunInProgress ? mdiStop : mdiPlay} size={isCompact ? 20 : 32} />
+      <Text color="onPrimary" maxFontSizeMultiplier={1.4} selectable={false} variant={isCompact ? 'label' : 'title'}>
         {isRunInProgress ? t('session:run.stop') : t('session:run.start')}
       </Text>
     </Touchable>
@@ -73,5 +73,6 @@ const useStyles = makeStyles((theme) => ({
     height: 92,
     justifyContent: 'center',
   },
+  compactButton: { borderRadius: Radius.control, height: CONTROL_HEIGHT, paddingHorizontal: Spacing.xl },
   stopButton: { backgroundColor: theme.colors.danger },
 }));
