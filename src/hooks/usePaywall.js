@@ -24,6 +24,7 @@ export function usePaywall() {
 
   const offers = [...(entitlement?.isTrialAvailable ? [TRIAL_OFFER] : []), ...(offersQuery.data ?? [])];
   const selectedOffer = offers.find((offer) => offer.planId === selectedPlanId) ?? offers[0];
+  const canSendRequest = !isOffline && !request.pendingAction;
 
   useEffect(() => {
     dispatch(refreshEntitlement());
@@ -54,7 +55,9 @@ export function usePaywall() {
     isLoadingOffers: offersQuery.isFetching && !offersQuery.data,
     isStoreUnavailable: offersQuery.isError && !offersQuery.isFetching,
     isOffline,
-    isAwaitingDelivery,
+    // A purchase that is paid but undelivered must not be bought again.
+    canActivate: canSendRequest && (!isAwaitingDelivery || selectedOffer === TRIAL_OFFER),
+    canRestore: canSendRequest,
     isComplete: isEntitled(status) && (request.hasSucceeded || status !== initialStatus),
     pendingAction: request.pendingAction,
     // The notice of a pending delivery already explains that failure.

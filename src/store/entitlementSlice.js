@@ -22,8 +22,9 @@ function createCache(entitlement, verifiedAtMs) {
   return { ...initialState, entitlement, verifiedAtMs };
 }
 
-function isCurrentRequest(state, { arg, requestId }) {
-  return state.requestIds[arg.endpointName] === requestId;
+/** Any request id counts: on Android the Paywall and the sync after the payment sheet submit one purchase at once. */
+function isMutationExpected(state, { arg }) {
+  return arg.endpointName in state.requestIds;
 }
 
 export const entitlementSlice = createSlice({
@@ -45,16 +46,16 @@ export const entitlementSlice = createSlice({
         },
       )
       .addMatcher(getEntitlement.matchFulfilled, (state, { payload, meta }) => {
-        if (isCurrentRequest(state, meta)) {
+        if (state.requestIds.getEntitlement === meta.requestId) {
           state.entitlement = payload;
           state.verifiedAtMs = meta.fulfilledTimeStamp;
         }
       })
       .addMatcher(isAnyOf(startTrial.matchFulfilled, submitPurchase.matchFulfilled), (state, { payload, meta }) =>
-        isCurrentRequest(state, meta) ? createCache(payload, meta.fulfilledTimeStamp) : state,
+        isMutationExpected(state, meta) ? createCache(payload, meta.fulfilledTimeStamp) : state,
       )
       .addMatcher(submitPurchase.matchRejected, (state, { payload, meta }) => {
-        if (isCurrentRequest(state, meta)) {
+        if (isMutationExpected(state, meta)) {
           state.isDeliveryPending = !PERMANENT_PURCHASE_ERROR_CODES.includes(payload?.errorCode);
         }
       });

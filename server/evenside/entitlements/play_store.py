@@ -8,6 +8,7 @@ from http import HTTPStatus
 from pathlib import Path
 
 import httpx
+from google.auth.credentials import TokenState
 from google.auth.exceptions import GoogleAuthError
 from google.auth.transport.requests import Request
 from google.oauth2.service_account import Credentials
@@ -108,7 +109,7 @@ class PlayStoreVerifier:
 
     async def _get_access_token(self) -> str:
         async with self._credentials_lock:
-            if not self._credentials.valid:
+            if self._credentials.token_state != TokenState.FRESH:
                 await asyncio.to_thread(self._credentials.refresh, partial(Request(), timeout=STORE_TIMEOUT_SECONDS))
 
         return str(self._credentials.token)

@@ -21,7 +21,7 @@ export function OfferList({ paywall }) {
           {paywall.offers.map((offer) => (
             <OfferCard
               key={offer.planId}
-              isDisabled={!!paywall.pendingAction || paywall.isAwaitingDelivery}
+              isDisabled={!!paywall.pendingAction}
               isSelected={offer === paywall.selectedOffer}
               offer={offer}
               onPress={() => paywall.selectPlan(offer.planId)}

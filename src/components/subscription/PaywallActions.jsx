@@ -13,7 +13,6 @@ export function PaywallActions({ paywall }) {
   const { t } = useTranslation();
   const openLegalPage = useOpenLegalPage();
   const { failure, pendingAction, selectedOffer } = paywall;
-  const isDisabled = paywall.isOffline || paywall.isAwaitingDelivery || !!pendingAction;
 
   return (
     <View style={styles.actions}>
@@ -21,7 +20,7 @@ export function PaywallActions({ paywall }) {
       {!!selectedOffer && (
         <>
           <Button
-            isDisabled={isDisabled}
+            isDisabled={!paywall.canActivate}
             isLoading={pendingAction === 'activate'}
             title={t(PLAN_TEXT_KEYS[selectedOffer.planId].action)}
             onPress={paywall.activateSelectedPlan}
@@ -34,7 +33,7 @@ export function PaywallActions({ paywall }) {
       <View style={styles.links}>
         <Button
           isCompact
-          isDisabled={isDisabled}
+          isDisabled={!paywall.canRestore}
           isLoading={pendingAction === 'restore'}
           title={t('paywall:actions.restore')}
           variant="clear"
