@@ -6,8 +6,11 @@ const EXTENSIONS = ['.web.js', '.web.jsx', '.web.ts', '.web.tsx', '.mjs', '.js',
 // React Native libraries publish JSX in .js files.
 const MODULE_TYPES = { '.js': 'jsx' };
 
-// Reanimated and Gesture Handler publish worklets that still need the Babel plugin.
-const PRECOMPILED_PACKAGES = /node_modules\/(?!react-native-(reanimated|worklets|gesture-handler)\/)/;
+// Of the libraries, only Gesture Handler calls Reanimated hooks, and so needs the worklets plugin.
+const PRECOMPILED_PACKAGES = /node_modules\/(?!react-native-gesture-handler\/)/;
+
+// Without this plugin the build succeeds, but the stimulus never moves.
+const WORKLETS_PLUGIN = ['react-native-worklets/plugin', { omitNativeOnlyData: true }];
 
 /**
  * The Vite options that run React Native code in a browser, shared by the site and the preview.
@@ -17,8 +20,7 @@ const PRECOMPILED_PACKAGES = /node_modules\/(?!react-native-(reanimated|worklets
 export function createSharedConfig({ name, mode }) {
   return {
     cacheDir: fileURLToPath(new URL(`node_modules/.vite/${name}`, import.meta.url)),
-    // Without the worklets plugin the build succeeds, but the stimulus never moves.
-    plugins: [react({ exclude: PRECOMPILED_PACKAGES, babel: { plugins: ['react-native-worklets/plugin'] } })],
+    plugins: [react({ exclude: PRECOMPILED_PACKAGES, babel: { plugins: [WORKLETS_PLUGIN] } })],
     define: { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') },
     resolve: {
       alias: [

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './support/chromium.js';
+import { findChromium } from './support/chromium.mjs';
 
 // Workers load this file again and inherit the id. It keeps concurrent runs out of each other's output directory.
 process.env.E2E_RUN_ID ??= String(process.pid);

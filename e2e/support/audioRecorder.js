@@ -20,7 +20,8 @@ function tapAudioContexts(workletSource) {
       // The context renders nothing until the detector is connected, so that the first beep cannot be missed.
       super.suspend();
       this.#detectorConnection = this.#connectDetector();
-      this.resume();
+      // Rejects if the page closes the context first, as it does after a refused join.
+      this.resume().catch(() => {});
     }
 
     get destination() {

@@ -1,12 +1,9 @@
-import { execFile } from 'node:child_process';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
 import { startApiServer } from './apiServer';
-
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+import { buildForProduction } from './viteBuild';
 
 async function serveDirectory(outputDirectory) {
   const { preview } = await import('vite');
@@ -20,13 +17,6 @@ async function serveDirectory(outputDirectory) {
   });
 
   return { outputDirectory, url: `http://127.0.0.1:${server.httpServer.address().port}`, close: () => server.close() };
-}
-
-function buildForProduction(configPath, outputDirectory) {
-  return promisify(execFile)('npx', ['vite', 'build', '--config', configPath, '--outDir', outputDirectory], {
-    cwd: PROJECT_DIRECTORY,
-    env: { ...process.env, API_URL: process.env.E2E_API_URL, SITE_URL: process.env.E2E_SITE_URL },
-  });
 }
 
 /** Builds and serves the preview and the site, and starts the API. Workers read the addresses from `process.env`. */

@@ -37,7 +37,7 @@ export const signInCodeSchema = z.object({
 export const displayNameSchema = z.object({
   displayName: z
     .string()
-    .trim()
+    .transform((name) => name.replace(/\s+/g, ' ').trim())
     .refine((name) => [...name].length <= DISPLAY_NAME_MAX_LENGTH, 'account:settings.displayNameTooLong')
     .transform((name) => name || null),
 });

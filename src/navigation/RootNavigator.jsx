@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import { useIsReduceMotionEnabled } from '@/hooks/useIsReduceMotionEnabled';
 import { useLanguage } from '@/i18n/useLanguage';
 import { NavigatorLayout } from '@/navigation/NavigatorLayout';
 import { ROUTES } from '@/navigation/routes';
@@ -32,6 +33,7 @@ export function RootNavigator() {
   const isSignedIn = useSelector(selectIsSignedIn);
   const isClientDevice = useSelector(selectIsClientDevice);
   const { direction } = useLanguage();
+  const isReduceMotionEnabled = useIsReduceMotionEnabled();
   const theme = useNavigationTheme();
   const [initialState] = useState(() =>
     isClientDevice
@@ -46,7 +48,10 @@ export function RootNavigator() {
       initialState={initialState}
       theme={theme}
     >
-      <Stack.Navigator layout={renderLayout} screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        layout={renderLayout}
+        screenOptions={{ ...SCREEN_OPTIONS, animation: isReduceMotionEnabled ? 'none' : undefined }}
+      >
         {isSignedIn ? (
           <>
             <Stack.Screen component={HomeScreen} name={ROUTES.HOME} />

@@ -6,21 +6,22 @@ import { ROUTES } from '@/navigation/routes';
 import { showToast } from '@/toast/showToast';
 import { parseJoinCode } from '@/utils/joinLink';
 
+// Also matches a link whose code a messenger cut off. Join then asks for the username and password.
+const JOIN_PATH = /\/join\/?([?#%]|$)/i;
+
 /** Opens Join for a join link that launched the app or that arrives while it runs. */
 export function useJoinLinks({ navigation, isTherapistSessionOpen }) {
   const { t } = useTranslation();
 
   const openLink = useEffectEvent((url) => {
-    const joinCode = url && parseJoinCode(url);
-
-    if (!joinCode) {
+    if (!url || !JOIN_PATH.test(url)) {
       return;
     }
 
     if (isTherapistSessionOpen) {
       showToast(t('account:joinLinkIgnored'), 'info');
     } else {
-      navigation.navigate(ROUTES.CLIENT, { joinCode });
+      navigation.navigate(ROUTES.CLIENT, { joinCode: parseJoinCode(url) });
     }
   });
 

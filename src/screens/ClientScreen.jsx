@@ -3,11 +3,13 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { ClientFlow } from '@/components/client/ClientFlow';
 import { clientDeviceChanged, selectIsSignedIn } from '@/store/accountSlice';
+import { useJoinSessionMutation } from '@/store/api/sessionApi';
 import { changeLanguage } from '@/store/languageThunks';
 
 export function ClientScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const isSignedIn = useSelector(selectIsSignedIn);
+  const [joinSession] = useJoinSessionMutation();
 
   // A therapist who tried the client's side and went back to Home opens on Home again.
   useEffect(() => {
@@ -17,6 +19,7 @@ export function ClientScreen({ navigation, route }) {
   return (
     <ClientFlow
       joinCode={route.params?.joinCode}
+      sendJoinRequest={(joinRequest) => joinSession(joinRequest).unwrap()}
       onExit={() => navigation.goBack()}
       onJoined={() => dispatch(clientDeviceChanged(true))}
       onLanguageChange={(languageCode) => dispatch(changeLanguage(languageCode))}

@@ -29,14 +29,16 @@ export function HomeScreen({ navigation }) {
     <Screen contentStyle={styles.content} hero={<HomeHero />} maxWidth={HOME_MAX_WIDTH}>
       {isOffline && <OfflineBanner message={t('account:home.offline')} />}
       <EntitlementNotice />
-      <SessionModeCard
-        description={t('account:home.inPersonDescription')}
-        icon={mdiHeadphones}
-        title={t('account:home.inPerson')}
-        onPress={() => openSession(ROUTES.IN_PERSON_SESSION)}
-      />
-      <OnlineModeCard isOffline={isOffline} />
-      <View style={styles.shortcuts}>
+      <View style={styles.cards}>
+        <SessionModeCard
+          description={t('account:home.inPersonDescription')}
+          icon={mdiHeadphones}
+          title={t('account:home.inPerson')}
+          onPress={() => openSession(ROUTES.IN_PERSON_SESSION)}
+        />
+        <OnlineModeCard isOffline={isOffline} />
+      </View>
+      <View style={styles.cards}>
         <ShortcutCard
           description={
             presetCount > 0 ? t('account:home.presetCount', { count: presetCount }) : t('account:home.presetsEmpty')
@@ -58,5 +60,5 @@ export function HomeScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: Spacing.xl },
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.lg },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.lg },
 });

@@ -182,13 +182,14 @@ describe('code step', () => {
 
     await advanceTime(10500);
 
-    expect(screen.getByRole('button', { name: 'Send a new code in 0:20' })).toBeDisabled();
+    expect(screen.getByText('Send a new code in 0:20')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Send a new code/ })).toBeNull();
 
     await advanceTime(20000);
     await pressButton('Send a new code');
 
     expect(fakeApi.getRequests('POST /auth/code')).toHaveLength(2);
-    expect(screen.getByRole('button', { name: 'Send a new code in 0:30' })).toBeDisabled();
+    expect(screen.getByText('Send a new code in 0:30')).toBeOnTheScreen();
   });
 
   it('returns to the typed address', async () => {

@@ -1,33 +1,9 @@
-import axios, { AxiosError } from 'axios';
+import axios from 'axios';
 
-const REQUEST_TIMEOUT_MS = 10000;
-const TIMEOUT_CODES = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT];
+import { REQUEST_TIMEOUT_MS } from '@/services/apiError';
 
-/**
- * @typedef {object} ApiError
- * @property {number | null} status The HTTP status, or null if there was no response.
- * @property {string} errorCode The server's code, or `timeout` or `unreachable` if there was no response.
- * @property {number | null} retryAfterSeconds
- */
+export { toApiError } from '@/services/apiError';
 
 export function createHttpClient({ apiUrl }) {
   return axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
-}
-
-/** @returns {ApiError} */
-export function toApiError({ code, response }) {
-  if (!response) {
-    return {
-      status: null,
-      errorCode: TIMEOUT_CODES.includes(code) ? 'timeout' : 'unreachable',
-      retryAfterSeconds: null,
-    };
-  }
-
-  return {
-    status: response.status,
-    // An error page from a proxy or load balancer has no errorCode.
-    errorCode: response.data?.errorCode ?? 'service_unavailable',
-    retryAfterSeconds: Number(response.headers['retry-after']) || null,
-  };
 }

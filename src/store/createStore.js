@@ -50,6 +50,8 @@ export function createStore(adapters) {
     reducer: createRootReducer(adapters.secureStorage),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
+        // Immer already freezes the state.
+        immutableCheck: false,
         serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
         thunk: { extraArgument: { adapters, httpClient: createHttpClient(adapters.config) } },
       })

@@ -10,7 +10,7 @@ import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { selectAccount } from '@/store/accountSlice';
 import { Spacing } from '@/theme/layout';
 
-export const HOME_MAX_WIDTH = 640;
+export const HOME_MAX_WIDTH = 760;
 
 export function HomeHero() {
   const { t } = useTranslation();

@@ -31,7 +31,8 @@ export function SessionModeCard({ icon, title, description, children, ...props }
 }
 
 const styles = StyleSheet.create({
-  card: { gap: Spacing.md, justifyContent: 'center', minHeight: 120 },
+  // Two cards share a row in landscape and on a tablet.
+  card: { flexBasis: 320, flexGrow: 1, flexShrink: 1, gap: Spacing.md, justifyContent: 'center', minHeight: 120 },
   row: { alignItems: 'center', flexDirection: 'row', gap: Spacing.md },
   labels: { flex: 1 },
 });

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { RequestErrorNotice } from '@/components/account/RequestErrorNotice';
 import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
 import { useRemainingSeconds } from '@/hooks/useRemainingTime';
 import { formatDuration } from '@/i18n/format';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useRequestSignInCodeMutation } from '@/store/api/authApi';
+import { TOUCH_TARGET_SIZE } from '@/theme/layout';
 import { showToast } from '@/toast/showToast';
 
 const RESEND_DELAY_MS = 30000;
@@ -28,21 +31,31 @@ export function ResendCodeButton({ email, onCodeSent }) {
     }
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <View style={styles.countdown}>
+        <Text isCentered isTabular color="textSecondary" variant="caption">
+          {t('account:welcome.resendCountdown', { time: formatDuration(remainingSeconds * 1000) })}
+        </Text>
+      </View>
+    );
+  }
+
   return (
     <>
       {error && <RequestErrorNotice error={error} onRetry={resendCode} />}
       <Button
         isCompact
-        isDisabled={remainingSeconds > 0}
         isLoading={isLoading}
-        title={
-          remainingSeconds > 0
-            ? t('account:welcome.resendCountdown', { time: formatDuration(remainingSeconds * 1000) })
-            : t('account:welcome.resend')
-        }
+        title={t('account:welcome.resend')}
         variant="clear"
         onPress={resendCode}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // As high as the button that replaces it.
+  countdown: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
+});

@@ -1,6 +1,6 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 
-import { toApiError } from '@/services/httpClient';
+import { toApiError } from '@/services/apiError';
 import { tokenRejected } from '@/store/accountSlice';
 import { selectAccessToken } from '@/store/credentialsSlice';
 

@@ -22,7 +22,7 @@ export const sessionApi = api.injectEndpoints({
     /** The account's open session, or null. A session that was ended on this device is not open. */
     getCurrentSession: build.query({
       async queryFn(_argument, { getState }, _options, sendRequest) {
-        const pendingEndSessionIds = selectPendingEndSessionIds(getState());
+        const earlierPendingIds = selectPendingEndSessionIds(getState());
         /** @type {{ data?: import('./schema').components['schemas']['OnlineSessionResponse'], error?: object }} */
         const { data, error } = await sendRequest({ url: '/sessions/current' });
 
@@ -30,7 +30,10 @@ export const sessionApi = api.injectEndpoints({
           return error.errorCode === 'session_not_found' ? { data: null } : { error };
         }
 
-        return { data: pendingEndSessionIds.includes(data.id) ? null : data };
+        // An end can be requested or confirmed while this request is in flight.
+        const endedSessionIds = [...earlierPendingIds, ...selectPendingEndSessionIds(getState())];
+
+        return { data: endedSessionIds.includes(data.id) ? null : data };
       },
       providesTags: ['CurrentSession'],
     }),
@@ -49,6 +52,10 @@ export const sessionApi = api.injectEndpoints({
       onQueryStarted: dispatchOnSuccess(joinCredentialsIssued),
       invalidatesTags: ['CurrentSession'],
     }),
+    joinSession: build.mutation({
+      // A client is a guest, also on a device where a therapist is signed in.
+      query: (data) => ({ method: 'POST', url: '/sessions/join', data, accessToken: null }),
+    }),
     sendPendingEnds: build.mutation({
       queryFn: (_argument, queryApi, _options, sendRequest) => sendPendingEnds(queryApi, sendRequest),
     }),
@@ -66,6 +73,7 @@ export function endOnlineSession(sessionId) {
 export const {
   useCreateSessionMutation,
   useGetCurrentSessionQuery,
+  useJoinSessionMutation,
   useLazyGetCurrentSessionQuery,
   useReplaceSessionCredentialsMutation,
   useSendPendingEndsMutation,
