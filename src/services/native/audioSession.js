@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
 
+import { subscribeToPhoneCalls } from '../../../modules/audio-route';
 import { createLockScreenControls } from './lockScreenControls';
 
 // `playback` ignores the silent switch and uses stereo Bluetooth. A mixable session gets no lock-screen controls.
@@ -53,9 +54,9 @@ function activateInPerson({ labels, onInterruption, onStop }) {
 
 function activateViewer({ onInterruption }) {
   // On Android, observing interruptions takes the audio focus from the client's video call.
-  const unsubscribe = Platform.OS === 'ios' ? subscribeToInterruptions(onInterruption) : null;
+  const subscribe = Platform.select({ ios: subscribeToInterruptions, android: subscribeToPhoneCalls });
 
-  return { setIsPlaying() {}, release: () => unsubscribe?.() };
+  return { setIsPlaying() {}, release: subscribe(onInterruption) };
 }
 
 export function createAudioSession() {

@@ -1,0 +1,92 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { io } from 'socket.io-client';
+
+import { createTherapistSession } from '@/realtime/therapistSession';
+
+import { createFakeRelay } from '../fakeRelay';
+import { advanceTime, changeRoute, interruptAudio, pressButton, recordBeeps } from './deviceActions';
+import { device } from './fakeDevice';
+import { launchApp } from './launchApp';
+
+jest.mock('socket.io-client', () => ({ io: jest.fn() }));
+
+let therapist;
+
+async function startViewerRun(route) {
+  const relay = createFakeRelay();
+
+  io.mockReturnValueOnce(relay.createSocket('therapist')).mockReturnValueOnce(relay.createSocket('client'));
+  therapist = createTherapistSession({ config: {}, sessionId: 'session-1', accessToken: 'access-token' });
+  await launchApp({
+    isSignedIn: false,
+    initialUrl: 'evenside://join#K7MXQ4TD',
+    responses: { 'POST /sessions/join': { data: { sessionId: 'session-1', joinToken: 'join-token' } } },
+    route,
+  });
+  await pressButton('Join');
+  await advanceTime(500);
+  await act(async () => therapist.start());
+
+  return recordBeeps(1200);
+}
+
+afterEach(() => therapist.dispose());
+
+it('plays on headphones without taking the audio from a video call', async () => {
+  expect(await startViewerRun()).toHaveLength(2);
+  expect(device.audioApi).toMatchObject({
+    sessionOptions: { category: 'playback', options: ['mixWithOthers'] },
+    isObservingInterruptions: Platform.select({ ios: true, android: false }),
+    notification: null,
+  });
+});
+
+it('runs silently without headphones and tells both sides', async () => {
+  expect(await startViewerRun({ outputType: 'speaker' })).toEqual([]);
+  expect(screen.getByText('Connect headphones to hear the sound.')).toBeOnTheScreen();
+  expect(therapist.getSnapshot()).toMatchObject({ isViewerPlaying: true, viewerAudioStatus: 'noHeadphones' });
+});
+
+it('pauses when the headphones are unplugged, and stays paused when they return', async () => {
+  await startViewerRun();
+
+  await changeRoute({ outputType: 'speaker' });
+  await changeRoute({ outputType: 'wired' });
+
+  expect(await recordBeeps(2000)).toEqual([]);
+  expect(therapist.getSnapshot()).toMatchObject({ phase: 'paused', pauseReason: 'headphones' });
+});
+
+it('pauses on a phone call', async () => {
+  await startViewerRun();
+
+  await interruptAudio();
+
+  expect(await recordBeeps(2000)).toEqual([]);
+  expect(therapist.getSnapshot()).toMatchObject({ phase: 'paused', pauseReason: 'interruption' });
+});
+
+it('delays the stimulus by the output latency', async () => {
+  const [firstBeep] = await startViewerRun({ outputType: 'bluetooth', outputLatencyMs: 300 });
+  const frames = [];
+
+  await fireEventAsync(screen.getByTestId('stimulus-track'), 'layout', {
+    nativeEvent: { layout: { width: 800, height: 400 } },
+  });
+
+  // One pass, which contains the second left beep.
+  for (let elapsedMs = 0; elapsedMs < 1350; elapsedMs += 50) {
+    await advanceTime(50);
+    frames.push({
+      audioTimeMs: device.audioContext.currentTime * 1000,
+      ...getAnimatedStyle(screen.getByTestId('stimulus')).transform[0],
+    });
+  }
+
+  const [leftmostFrame] = frames.sort((a, b) => a.translateX - b.translateX);
+
+  // Within 50 ms.
+  expect(leftmostFrame.audioTimeMs - (firstBeep.onsetMs + 1350)).toBeCloseTo(300, -2);
+});
