@@ -7,31 +7,31 @@ from uuid import UUID
 import jwt
 from pydantic import BaseModel
 
-from evenside.context import Context
+from evenside.config import Settings
 from evenside.exceptions import UnauthorizedError
 
 ALGORITHM = "HS256"
 
 
-def load_signing_key(context: Context) -> jwt.Key:
-    return jwt.Key.load(context.settings.secret_key.get_secret_value(), ALGORITHM)
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
 
 
 class TokenClaims(BaseModel):
     audience: ClassVar[str]
 
-    def encode_token(self, context: Context, expires_at: datetime) -> str:
+    def encode_token(self, settings: Settings, expires_at: datetime) -> str:
         payload = {**self.model_dump(mode="json"), "aud": self.audience, "exp": expires_at.timestamp()}
 
-        return jwt.encode(payload, load_signing_key(context), ALGORITHM)
+        return jwt.encode(payload, load_signing_key(settings), ALGORITHM)
 
     @classmethod
-    def decode_token(cls, context: Context, token: str) -> Self:
+    def decode_token(cls, settings: Settings, token: str, now: datetime) -> Self:
         try:
             # PyJWT would compare `exp` with the system clock, not the injected one.
             payload = jwt.decode(
                 token,
-                load_signing_key(context),
+                load_signing_key(settings),
                 [ALGORITHM],
                 audience=cls.audience,
                 options={"require": ["exp"], "verify_exp": False},
@@ -39,7 +39,7 @@ class TokenClaims(BaseModel):
         except (jwt.InvalidTokenError, UnicodeError) as error:
             raise UnauthorizedError from error
 
-        if payload["exp"] <= context.get_now().timestamp():
+        if payload["exp"] <= now.timestamp():
             raise UnauthorizedError
 
         return cls.model_validate(payload)

@@ -1,5 +1,7 @@
 import asyncio
+from collections import ChainMap
 from functools import partial
+from types import SimpleNamespace
 
 import aiohttp
 import hypothesis
@@ -8,10 +10,11 @@ from aiosmtpd.smtp import SMTP
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.databases import create_test_database
-from evenside.app import create_app
 from evenside.config import Settings
 from evenside.database import Base, create_engine
+from evenside.hashing import SecretHasher
 from evenside.migrations import upgrade_database
+from tests.support.database_proxy import DatabaseProxy
 from tests.support.fakes import FakeClock, FakeMailer
 from tests.support.http import create_http_client, join_by_code, open_online_session, serve_app, sign_in_therapist
 from tests.support.smtp import SmtpInbox
@@ -47,14 +50,39 @@ async def db_session(engine):
         yield db_session
 
 
-@pytest.fixture
-def clock():
-    return FakeClock()
+@pytest.fixture(scope="session")
+def settings(database_url):
+    return Settings(
+        database_url=database_url,
+        secret_key="test-secret-key-of-32-characters",
+        site_url="https://site.example.com",
+        redis_url=None,
+        host="127.0.0.1",
+        port=0,
+        bcrypt_rounds=4,
+    )
+
+
+@pytest.fixture(scope="session")
+async def shared_server(settings):
+    """One server for most tests. The fixtures below reset its database and fakes for each."""
+    server = SimpleNamespace(clock=FakeClock(), mailer=FakeMailer(), purchase_verifiers=ChainMap())
+    async with serve_app(settings, server.mailer, server.purchase_verifiers, server.clock) as server.url:
+        yield server
 
 
 @pytest.fixture
-def mailer():
-    return FakeMailer()
+def clock(shared_server):
+    shared_server.clock.reset()
+
+    return shared_server.clock
+
+
+@pytest.fixture
+def mailer(shared_server):
+    shared_server.mailer.reset()
+
+    return shared_server.mailer
 
 
 @pytest.fixture
@@ -72,29 +100,18 @@ def purchase_verifiers():
 
 
 @pytest.fixture
-def setting_overrides():
-    return {}
+def server_url(shared_server, db_session, clock, mailer, purchase_verifiers):
+    shared_server.purchase_verifiers.maps = [purchase_verifiers]
+
+    return shared_server.url
 
 
 @pytest.fixture
-def settings(database_url, setting_overrides):
-    defaults = {
-        "database_url": database_url,
-        "secret_key": "test-secret-key-of-32-characters",
-        "site_url": "https://site.example.com",
-        "redis_url": None,
-        "bcrypt_rounds": 4,
-        # The fake clock decides timeouts. A short one only makes the connection monitor run more often.
-        "heartbeat_timeout_seconds": 3,
-    }
-
-    return Settings(**defaults | setting_overrides)
-
-
-@pytest.fixture
-async def server_url(db_session, settings, mailer, purchase_verifiers, clock):
-    async with serve_app(create_app(settings, mailer, purchase_verifiers, get_now=clock), settings) as server_url:
-        yield server_url
+async def database_proxy(database_url, db_session):
+    proxy = DatabaseProxy(database_url)
+    await proxy.start()
+    yield proxy
+    proxy.stop()
 
 
 @pytest.fixture
@@ -164,3 +181,20 @@ async def client_socket(connect_socket, client_auth, client_server_url, therapis
     await therapist_socket.wait_for_payload("presence", clientConnected=True)
 
     return socket
+
+
+@pytest.fixture
+def compared_hashes(monkeypatch):
+    """The stored hashes that the server has compared a secret with."""
+    hashes = []
+    verify_secret = SecretHasher.verify_secret
+
+    async def record_comparison(hasher, secret, secret_hash):
+        if secret_hash:
+            hashes.append(secret_hash)
+
+        return await verify_secret(hasher, secret, secret_hash)
+
+    monkeypatch.setattr(SecretHasher, "verify_secret", record_comparison)
+
+    return hashes

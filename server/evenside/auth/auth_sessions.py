@@ -17,11 +17,11 @@ def issue_access_token(context: Context, db_session: AsyncSession, account_id: U
     auth_session = AuthSession(id=uuid4(), account_id=account_id, expires_at=context.get_now() + ACCESS_TOKEN_LIFETIME)
     db_session.add(auth_session)
 
-    return AccessClaims(auth_session_id=auth_session.id).encode_token(context, auth_session.expires_at)
+    return AccessClaims(auth_session_id=auth_session.id).encode_token(context.settings, auth_session.expires_at)
 
 
 async def get_auth_session(context: Context, db_session: AsyncSession, access_token: str) -> AuthSession:
-    claims = AccessClaims.decode_token(context, access_token)
+    claims = AccessClaims.decode_token(context.settings, access_token, context.get_now())
     auth_session = await db_session.get(AuthSession, claims.auth_session_id)
     if auth_session is None:
         raise UnauthorizedError

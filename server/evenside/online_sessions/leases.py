@@ -43,4 +43,4 @@ def release_client_lease(online_session: OnlineSession) -> None:
 def issue_join_token(context: Context, claims: JoinClaims) -> str:
     lifetime = timedelta(seconds=context.settings.join_token_lifetime_seconds)
 
-    return claims.encode_token(context, context.get_now() + lifetime)
+    return claims.encode_token(context.settings, context.get_now() + lifetime)

@@ -24,7 +24,7 @@ from evenside.tokens import AccessClaims, JoinClaims
 async def authorize_therapist(
     context: Context, db_session: AsyncSession, handshake: TherapistHandshake
 ) -> OnlineSession:
-    AccessClaims.decode_token(context, handshake.access_token)
+    AccessClaims.decode_token(context.settings, handshake.access_token, context.get_now())
     online_session = await db_session.get(OnlineSession, handshake.session_id, with_for_update=True)
     # A deleted account has no auth session either, and must get `session_ended`, not `unauthorized`.
     if online_session:
@@ -40,7 +40,7 @@ async def authorize_therapist(
 
 
 async def authorize_client(context: Context, db_session: AsyncSession, handshake: ClientHandshake) -> OnlineSession:
-    claims = JoinClaims.decode_token(context, handshake.join_token)
+    claims = JoinClaims.decode_token(context.settings, handshake.join_token, context.get_now())
     if claims.online_session_id != handshake.session_id:
         raise UnauthorizedError
 

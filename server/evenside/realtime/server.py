@@ -64,7 +64,15 @@ class RealtimeServer:
         self._tasks.add(task)
         task.add_done_callback(self._tasks.discard)
 
-    async def _handle_connect(self, socket_id: str, _environ: object, auth: object) -> None:
+    def _is_emitted_event(self, socket_id: str) -> bool:
+        """python-socketio also calls the connect and disconnect handlers for a device's own events of those names."""
+        return bool(self.socket_server.manager.is_connected(socket_id, "/"))
+
+    async def _handle_connect(self, socket_id: str, *arguments: object) -> None:
+        if self._is_emitted_event(socket_id):
+            return None
+
+        _environ, auth = arguments
         refusal: ApiError = ServiceUnavailableError()
         try:
             return await self._accept_socket(socket_id, auth)
@@ -91,8 +99,9 @@ class RealtimeServer:
             await self._remove_connection(socket_id, save_leave)
             await self.socket_server.disconnect(socket_id)
 
-    async def _handle_disconnect(self, socket_id: str, _reason: str) -> None:
-        await self._remove_connection(socket_id, save_disconnect)
+    async def _handle_disconnect(self, socket_id: str, *_arguments: object) -> None:
+        if not self._is_emitted_event(socket_id):
+            await self._remove_connection(socket_id, save_disconnect)
 
     async def _remove_connection(
         self, socket_id: str, save_removal: Callable[[Context, Connection], Awaitable[None]]

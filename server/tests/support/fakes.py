@@ -11,6 +11,9 @@ def extract_code(message):
 
 class FakeClock:
     def __init__(self):
+        self.reset()
+
+    def reset(self):
         self._now = get_system_time()
 
     def __call__(self):
@@ -22,6 +25,9 @@ class FakeClock:
 
 class FakeMailer:
     def __init__(self):
+        self.reset()
+
+    def reset(self):
         self.messages = []
         self.is_available = True
 

@@ -1,5 +1,4 @@
 import asyncio
-import socket
 from collections import Counter
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
@@ -8,6 +7,7 @@ from uuid import UUID, uuid4
 import httpx
 import uvicorn
 
+from evenside.app import create_app
 from evenside.runner import create_uvicorn_config
 from tests.support.fakes import extract_code
 from tests.support.waiting import TIMEOUT_SECONDS, wait_until
@@ -24,15 +24,15 @@ class Therapist:
 
 
 @asynccontextmanager
-async def serve_app(app, settings):
-    """Serve `app` on a free loopback port of this process, and yield its URL."""
+async def serve_app(settings, mailer, purchase_verifiers, clock):
+    """Serve the application on a free loopback port of this process, and yield its URL."""
+    app = create_app(settings, mailer, purchase_verifiers, get_now=clock)
     server = uvicorn.Server(create_uvicorn_config(app, settings))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        task = asyncio.create_task(server.serve([listener]))
-        await wait_until(lambda: server.started)
-
-        yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-
+    task = asyncio.create_task(server.serve())
+    await wait_until(lambda: server.started)
+    try:
+        yield f"http://127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}"
+    finally:
         server.should_exit = True
         await task
 
@@ -50,12 +50,12 @@ def count_statuses(responses):
     return Counter(response.status_code for response in responses)
 
 
-async def request_code(api, email="therapist@example.com", locale="en", **options):
-    return await api.post("/auth/code", json={"email": email, "locale": locale}, **options)
+async def request_code(api, email="therapist@example.com", locale="en"):
+    return await api.post("/auth/code", json={"email": email, "locale": locale})
 
 
-async def verify_code(api, code, email="therapist@example.com"):
-    return await api.post("/auth/verify", json={"email": email, "code": code})
+async def verify_code(api, code, email="therapist@example.com", headers=None):
+    return await api.post("/auth/verify", json={"email": email, "code": code}, headers=headers)
 
 
 async def sign_in_therapist(api, mailer, email="therapist@example.com"):
@@ -85,3 +85,7 @@ async def join_by_password(api, online_session, device_id=None):
 
 async def send_wrong_passwords(api, username, attempt_count=5):
     return [await post_join(api, username=username, password="WRONG") for _ in range(attempt_count)]
+
+
+async def end_session(api, therapist, online_session):
+    return await api.delete(f"/sessions/{online_session['id']}", headers=therapist.headers)

@@ -1,0 +1,58 @@
+import pytest
+
+from dev.sample_messages import build_therapist_message
+from tests.support.http import get_error, join_by_code, serve_app
+
+
+@pytest.fixture
+async def server_url(settings, database_proxy, mailer, clock):
+    settings = settings.model_copy(update={"database_url": database_proxy.url})
+    async with serve_app(settings, mailer, {}, clock) as server_url:
+        yield server_url
+
+
+async def test_returns_503_and_recovers(api, online_session, database_proxy):
+    database_proxy.stop()
+    responses = [await api.get("/health"), await join_by_code(api, online_session)]
+    await database_proxy.start()
+
+    assert [get_error(response) for response in responses] == [(503, "service_unavailable")] * 2
+    assert (await join_by_code(api, online_session)).status_code == 200
+
+
+async def test_returns_503_when_the_database_stops_responding(api, therapist, database_proxy):
+    database_proxy.is_forwarding.clear()
+    response = await api.get("/health")
+    database_proxy.is_forwarding.set()
+
+    assert get_error(response) == (503, "service_unavailable")
+
+
+async def test_refuses_a_handshake_with_a_code_that_the_app_retries(connect_socket, client_auth, database_proxy):
+    database_proxy.stop()
+
+    assert (await connect_socket(client_auth)).refusal_code == "service_unavailable"
+
+
+async def test_relays_stop(therapist_socket, client_socket, database_proxy):
+    database_proxy.stop()
+
+    await therapist_socket.emit("control", build_therapist_message("stop"))
+
+    assert await client_socket.wait_for_payload("control", type="stop")
+
+
+async def test_reports_a_therapist_disconnect(therapist_socket, client_socket, database_proxy):
+    database_proxy.stop()
+
+    await therapist_socket.disconnect()
+
+    assert await client_socket.wait_for_payload("presence", therapistConnected=False, clientConnected=True)
+
+
+async def test_applies_the_12_hour_limit(client_socket, database_proxy, clock):
+    database_proxy.stop()
+
+    clock.advance(hours=12)
+
+    assert await client_socket.wait_for_close_code() == "session_expired"
