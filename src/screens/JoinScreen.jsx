@@ -25,6 +25,7 @@ export function JoinScreen({
   joinCode,
   error,
   isJoining,
+  footer,
   onBack,
   onErrorChange,
   onJoin,
@@ -97,6 +98,7 @@ export function JoinScreen({
         />
       )}
       <Notice icon={mdiHeadphones} message={t('client:join.headphonesAdvice')} />
+      {footer}
     </Screen>
   );
 }

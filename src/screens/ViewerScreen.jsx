@@ -5,7 +5,6 @@ import { StatusBar } from 'react-native';
 import { Card } from '@/components/Card';
 import { LanguagePicker } from '@/components/LanguagePicker';
 import { LookControls } from '@/components/viewer/LookControls';
-import { PreviewOverlay } from '@/components/viewer/PreviewOverlay';
 import { SoundCheckCard } from '@/components/viewer/SoundCheckCard';
 import { ViewerCanvas } from '@/components/viewer/ViewerCanvas';
 import { ViewerOverlay } from '@/components/viewer/ViewerOverlay';
@@ -62,24 +61,21 @@ export function ViewerScreen({ session, storedLook, rejoin, Actions, onClose, on
 
   const canvas = (
     <ViewerCanvas
-      isFullScreen={!isLookOpen}
+      isPreview={isLookOpen}
       isStimulusVisible={!state.message || (isLookOpen && !isRunning)}
       look={look}
       session={session}
     >
       <StatusBar hidden />
-      {isLookOpen ? (
-        <PreviewOverlay session={session} state={state} />
-      ) : (
-        <ViewerOverlay
-          Actions={Actions}
-          rejoin={rejoin}
-          session={session}
-          state={state}
-          onExit={exitViewer}
-          onOpenLook={() => setIsLookOpen(true)}
-        />
-      )}
+      <ViewerOverlay
+        Actions={Actions}
+        isPreview={isLookOpen}
+        rejoin={rejoin}
+        session={session}
+        state={state}
+        onExit={exitViewer}
+        onOpenLook={() => setIsLookOpen(true)}
+      />
     </ViewerCanvas>
   );
 

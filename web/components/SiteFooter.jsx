@@ -14,16 +14,16 @@ const LABEL_KEYS = {
   [PATHS.deleteAccount]: 'site:links.deleteAccount',
 };
 
-export function SiteFooter() {
+export function SiteFooter({ paths = Object.keys(LABEL_KEYS) }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
   return (
     <View role="navigation" style={styles.footer}>
-      {Object.entries(LABEL_KEYS).map(([path, labelKey]) => (
+      {paths.map((path) => (
         <Touchable key={path} href={path} role="link" style={styles.link}>
           <Text color="textSecondary" style={styles.label} variant="caption">
-            {t(labelKey)}
+            {t(LABEL_KEYS[path])}
           </Text>
         </Touchable>
       ))}

@@ -30,6 +30,7 @@ export function SiteHeader() {
 const useStyles = makeStyles({
   bar: {
     alignItems: 'center',
+    columnGap: Spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

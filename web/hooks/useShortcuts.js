@@ -20,8 +20,8 @@ export function useShortcuts(handlers, { onSpaceInterrupt }) {
   const handleKeyDown = useEffectEvent((event, hasKeyboardFocus) => {
     const name = getShortcutName(event);
     const isArrow = name.startsWith('arrow');
-    // A control that was reached with Tab keeps its own keys. One that was merely clicked does not.
-    const isControlKey = hasKeyboardFocus && (name === 'space' || (isArrow && event.target.matches('[role=slider]')));
+    // A slider keeps its arrow keys. A button keeps Space if it was reached with Tab, but not after a click.
+    const isControlKey = isArrow ? event.target.matches('[role=slider]') : name === 'space' && hasKeyboardFocus;
     const canUseShortcut = !isControlKey && !event.target.closest('[aria-modal]');
     const handler = (name === 'space' && onSpaceInterrupt) || (canUseShortcut && handlers[name]);
 

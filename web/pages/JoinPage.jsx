@@ -5,6 +5,7 @@ import { ClientFlow } from '@/components/client/ClientFlow';
 import { useAdapters } from '@/services/AdaptersContext';
 import { parseJoinCode } from '@/utils/joinLink';
 
+import { SiteFooter } from '../components/SiteFooter';
 import { ViewerActions } from '../components/ViewerActions';
 import { changeSiteLanguage } from '../language';
 import { PATHS } from '../paths';
@@ -21,12 +22,15 @@ function subscribeToFragment(listener) {
 
 export function JoinPage() {
   const { config } = useAdapters();
-  const joinCode = useSyncExternalStore(subscribeToFragment, () => parseJoinCode(PATHS.join + window.location.hash));
+  const fragment = useSyncExternalStore(subscribeToFragment, () => window.location.hash);
+  const joinCode = parseJoinCode(PATHS.join + fragment);
 
   return (
     <ClientFlow
       ViewerActions={ViewerActions}
+      isLinkIncomplete={Boolean(fragment) && !joinCode}
       joinCode={joinCode}
+      joinFooter={<SiteFooter paths={[PATHS.privacy, PATHS.terms]} />}
       sendJoinRequest={(body) => sendJoinRequest(config.apiUrl, body)}
       onLanguageChange={changeSiteLanguage}
     />

@@ -27,7 +27,7 @@ function ToolLayout({ session, initialLook }) {
 
   return (
     <View style={[styles.tool, isLandscape && styles.landscapeTool]}>
-      <ViewerCanvas isFullScreen isStimulusVisible={isStimulusEnabled(settings)} look={look} session={session}>
+      <ViewerCanvas isStimulusVisible={isStimulusEnabled(settings)} look={look} session={session}>
         <ToolOverlay isFullScreen={isFullScreen} session={session} onToggleFullScreen={toggleFullScreen} />
       </ViewerCanvas>
       {!isFullScreen && (

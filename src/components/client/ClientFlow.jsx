@@ -9,13 +9,17 @@ import { JoinScreen } from '@/screens/JoinScreen';
  *
  * @param {object} props
  * @param {string} [props.joinCode] The code of the link that opened the flow. It never joins by itself.
+ * @param {boolean} [props.isLinkIncomplete] The flow was opened by a link whose code is cut off.
  * @param {(body: object) => Promise<object>} props.sendJoinRequest `POST /sessions/join`. Rejects with an `ApiError`.
+ * @param {import('react').ReactNode} [props.joinFooter]
  * @param {Function} [props.ViewerActions] A component for the Viewer's top bar. It receives `session` and `canPause`.
  * @param {() => void} [props.onExit] Adds a Back button to Join.
  */
 export function ClientFlow({
   joinCode: linkJoinCode,
   sendJoinRequest,
+  isLinkIncomplete,
+  joinFooter,
   ViewerActions,
   onExit,
   onJoined,
@@ -30,12 +34,13 @@ export function ClientFlow({
 
     if (!viewer || getViewerState(viewer.session.getSnapshot()).isDisconnected) {
       close();
+      setError(isLinkIncomplete ? { errorCode: 'incomplete_link' } : null);
     }
   });
 
   useEffect(() => {
     openLink(linkJoinCode);
-  }, [linkJoinCode]);
+  }, [isLinkIncomplete, linkJoinCode]);
 
   function leaveSession() {
     viewer.session.leave();
@@ -67,6 +72,7 @@ export function ClientFlow({
   return (
     <JoinScreen
       error={error}
+      footer={joinFooter}
       isJoining={isJoining}
       joinCode={joinCode}
       onBack={onExit}

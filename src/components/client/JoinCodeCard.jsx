@@ -28,7 +28,7 @@ export function JoinCodeCard({ joinCode }) {
 }
 
 const useStyles = makeStyles({
-  card: { alignItems: 'center', flexDirection: 'row', gap: Spacing.lg },
+  card: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.lg },
   text: { alignItems: 'flex-start', flexShrink: 1 },
   code: { letterSpacing: 2 },
 });

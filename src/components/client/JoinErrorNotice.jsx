@@ -7,6 +7,7 @@ import { getApiErrorMessage } from '@/errors/getApiErrorMessage';
 
 const MESSAGE_KEYS = {
   clipboard_unavailable: 'client:join.errors.clipboardUnavailable',
+  incomplete_link: 'client:join.errors.incompleteLink',
   join_locked: 'client:join.errors.locked',
   link_not_found: 'client:join.errors.linkNotFound',
   viewer_unavailable: 'client:join.errors.viewerUnavailable',

@@ -21,4 +21,6 @@ export function PauseButton({ session, isCompact }) {
   );
 }
 
-const useStyles = makeStyles((theme) => ({ button: { borderColor: theme.colors.controlBorder } }));
+const useStyles = makeStyles((theme) => ({
+  button: { backgroundColor: theme.colors.background, borderColor: theme.colors.controlBorder },
+}));

@@ -6,10 +6,10 @@ import { AppThemeProvider } from '@/theme/AppThemeProvider';
 import { VIEWER_BACKGROUNDS } from '@/theme/colors';
 
 /** The stimulus on the background of `look`. `children` are drawn above it, in the theme of that background. */
-export function ViewerCanvas({ session, look, isStimulusVisible, isFullScreen, children }) {
+export function ViewerCanvas({ session, look, isStimulusVisible, isPreview, children }) {
   const insets = useSafeAreaInsets();
   // Equal on both sides, so that a notch neither hides the stimulus nor shifts its center.
-  const paddingHorizontal = isFullScreen ? Math.max(insets.left, insets.right) : 0;
+  const paddingHorizontal = isPreview ? 0 : Math.max(insets.left, insets.right);
 
   return (
     <AppThemeProvider mode={look.background}>

@@ -12,47 +12,52 @@ import { ViewerMessage } from '@/components/viewer/ViewerMessage';
 import { ViewerSetupHints } from '@/components/viewer/ViewerSetupHints';
 import { FORM_MAX_WIDTH, Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
 
-/** The Viewer's controls and messages. `state` is the result of `getViewerState`. */
-export function ViewerOverlay({ session, state, rejoin, Actions, onExit, onOpenLook }) {
+/**
+ * The Viewer's controls and messages. `state` is the result of `getViewerState`. With `isPreview`, as in Look settings,
+ * only the status, `Actions` and Pause remain.
+ */
+export function ViewerOverlay({ session, state, rejoin, isPreview, Actions, onExit, onOpenLook }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { canPause, isDisconnected, isRunning, message } = state;
 
   return (
-    <OverlayFrame>
-      {!state.isDisconnected && (
-        <View style={[styles.topBar, state.isRunning && DIMMED_STYLE]}>
+    <OverlayFrame isPreview={isPreview}>
+      {!isDisconnected && (
+        <View style={[styles.topBar, isRunning && DIMMED_STYLE]}>
           <View style={styles.status}>
-            {state.statusKey !== state.message?.titleKey && <ConnectionStatus state={state} />}
+            {(isPreview || state.statusKey !== message?.titleKey) && <ConnectionStatus state={state} />}
           </View>
-          {Actions && <Actions canPause={state.canPause} session={session} />}
-          <IconButton color="text" icon={mdiCogOutline} label={t('client:look.open')} onPress={onOpenLook} />
-          <IconButton
-            isDirectional
-            color="text"
-            icon={mdiLogout}
-            label={t('client:viewer.leave.action')}
-            size={22}
-            onPress={onExit}
-          />
-        </View>
-      )}
-      <ScrollView contentContainerStyle={styles.content}>
-        <AudioNotice audioStatus={state.audioStatus} session={session} />
-        <View style={styles.center}>
-          {state.message && (
-            <ViewerMessage
-              isDisconnected={state.isDisconnected}
-              message={state.message}
-              rejoin={rejoin}
-              onExit={onExit}
-            />
+          {Actions && <Actions canPause={canPause} session={session} />}
+          {!isPreview && (
+            <>
+              <IconButton color="text" icon={mdiCogOutline} label={t('client:look.open')} onPress={onOpenLook} />
+              <IconButton
+                isDirectional
+                color="text"
+                icon={mdiLogout}
+                label={t('client:viewer.leave.action')}
+                size={22}
+                onPress={onExit}
+              />
+            </>
           )}
         </View>
-        {state.isBeforeFirstRun && <ViewerSetupHints session={session} state={state} />}
-      </ScrollView>
-      {state.canPause && (
-        <View style={[styles.pause, DIMMED_STYLE]}>
-          <PauseButton session={session} />
+      )}
+      {!isPreview && (
+        <ScrollView contentContainerStyle={styles.content}>
+          <AudioNotice audioStatus={state.audioStatus} session={session} />
+          <View style={styles.center}>
+            {message && (
+              <ViewerMessage isDisconnected={isDisconnected} message={message} rejoin={rejoin} onExit={onExit} />
+            )}
+          </View>
+          {state.isBeforeFirstRun && <ViewerSetupHints session={session} state={state} />}
+        </ScrollView>
+      )}
+      {canPause && (
+        <View style={isPreview ? styles.previewPause : [styles.pause, DIMMED_STYLE]}>
+          <PauseButton isCompact={isPreview} session={session} />
         </View>
       )}
     </OverlayFrame>
@@ -64,5 +69,6 @@ const useStyles = makeStyles({
   status: { flex: 1, marginStart: Spacing.sm },
   content: { alignSelf: 'center', flexGrow: 1, maxWidth: FORM_MAX_WIDTH, width: '100%' },
   center: { flexGrow: 1 },
+  previewPause: { alignItems: 'flex-end', marginTop: 'auto' },
   pause: { alignItems: 'center' },
 });

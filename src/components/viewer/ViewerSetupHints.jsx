@@ -18,7 +18,7 @@ export function ViewerSetupHints({ session, state }) {
 
   return (
     <View style={styles.hints}>
-      {width < Math.min(height, MAX_PHONE_WIDTH) && (
+      {!state.message && width < Math.min(height, MAX_PHONE_WIDTH) && (
         <View style={styles.landscapeAdvice}>
           <Icon color="textSecondary" path={mdiPhoneRotateLandscape} size={20} />
           <Text color="textSecondary" style={styles.adviceText} variant="caption">

@@ -1,0 +1,73 @@
+import { expectNoAxeViolations } from './support/accessibility';
+import { signIn } from './support/account';
+import { getBeeps, waitForBeeps } from './support/audioRecorder';
+import { expect, test } from './support/fixtures';
+import { createOnlineSession, joinAsClient, submitJoinCredentials } from './support/onlineSession';
+import { getSessionScreen } from './support/sessionScreen';
+
+async function openJoinScreen(openApp) {
+  const therapistPage = await openApp();
+  const clientPage = await openApp();
+
+  await signIn(therapistPage);
+  await clientPage.getByRole('button', { name: 'I’m a client' }).click();
+
+  return { therapistPage, clientPage, joinDetails: await createOnlineSession(therapistPage) };
+}
+
+async function selectLook(clientPage, optionNames) {
+  await clientPage.getByRole('button', { name: 'Look settings' }).click();
+
+  for (const name of optionNames) {
+    await clientPage.getByRole('radio', { name, exact: true }).click();
+  }
+
+  await clientPage.getByRole('button', { name: 'Done' }).click();
+}
+
+test('acceptance check 9: a new look changes neither the settings nor the rhythm', async ({ openApp }) => {
+  const { therapistPage, clientPage, joinDetails } = await openJoinScreen(openApp);
+  const canvas = clientPage.getByTestId('viewer-canvas');
+  const stimulus = clientPage.getByTestId('stimulus');
+
+  await joinAsClient(clientPage, joinDetails);
+  await selectLook(clientPage, ['Circle', 'Light', 'S']);
+  await expect(canvas).toHaveCSS('background-color', 'rgb(246, 244, 239)');
+  await expect(stimulus).toHaveCSS('width', '40px');
+  await getSessionScreen(therapistPage).startButton.click();
+  await waitForBeeps(clientPage, 1);
+
+  await selectLook(clientPage, ['Orb', 'Dark', 'L']);
+
+  await expect(canvas).toHaveCSS('background-color', 'rgb(11, 17, 19)');
+  await expect(stimulus.locator('svg')).toHaveCSS('width', '160px');
+  await expect(therapistPage.getByRole('slider', { name: 'Speed' })).toHaveAttribute('aria-valuenow', '8');
+  await expect(therapistPage.getByRole('slider', { name: 'Volume' })).toHaveAttribute('aria-valuenow', '6');
+  await expect(therapistPage.getByRole('radio', { name: 'Mid' })).toBeChecked();
+
+  const beeps = await waitForBeeps(clientPage, (await getBeeps(clientPage)).length + 2);
+  const intervalsMs = beeps.slice(1).map((beep, index) => Math.round(beep.onsetMs - beeps[index].onsetMs));
+
+  expect(new Set(intervalsMs)).toEqual(new Set([675]));
+});
+
+test('acceptance check 11: five wrong passwords lock joining for 10 minutes', async ({ openApp, openSite }) => {
+  const { therapistPage, clientPage, joinDetails } = await openJoinScreen(openApp);
+
+  for (const expectedStatus of [401, 401, 401, 401, 429]) {
+    const response = clientPage.waitForResponse('**/sessions/join');
+
+    await submitJoinCredentials(clientPage, { ...joinDetails, password: 'wrong' });
+    expect((await response).status()).toBe(expectedStatus);
+  }
+
+  await expect(clientPage.getByRole('timer')).toHaveText(/^You can try again in (10:00|9:\d\d)$/);
+  await expect(clientPage.getByRole('button', { name: 'Join', exact: true })).toBeDisabled();
+  await expect(therapistPage.getByText(/^Joining is locked for 10 more minutes/)).toBeVisible();
+  await expectNoAxeViolations(clientPage);
+
+  const sitePage = await openSite({ path: '/join' });
+
+  await submitJoinCredentials(sitePage, joinDetails);
+  await expect(sitePage.getByRole('timer')).toBeVisible();
+});
