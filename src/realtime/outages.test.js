@@ -191,3 +191,27 @@ it('keeps newly plugged-in headphones silent across an automatic resume', async 
   expect(viewer.getSnapshot().phase).toBe('playing');
   expect(device.context.beeps).toEqual([]);
 });
+
+it('stays paused after an outage that lost the confirmation of a Resume', async () => {
+  const { relay, therapist, viewer } = await createPlayingSession();
+
+  viewer.pause();
+  jest.advanceTimersByTime(1000);
+  therapist.resume();
+  jest.advanceTimersByTime(25);
+  relay.sockets.client.disconnect();
+  jest.advanceTimersByTime(100000);
+  restoreSocket(relay.sockets.client);
+
+  expect(viewer.getSnapshot().phase).toBe('paused');
+  expect(therapist.getSnapshot().pauseReason).toBe('longOutage');
+});
+
+it("stops reporting a pause as unconfirmed after the viewer's deadline", async () => {
+  const { relay, therapist } = await createPlayingSession();
+
+  relay.sockets.therapist.disconnect();
+  jest.advanceTimersByTime(15100);
+
+  expect(therapist.getSnapshot().unconfirmedCommand).toBeNull();
+});

@@ -51,6 +51,10 @@ const actionsArbitrary = fc.array(
   { maxLength: 30, size: 'max' },
 );
 
+function isTherapistHalt({ isEnabled, type }) {
+  return type === 'stop' || (type === 'setTherapistBackground' && isEnabled);
+}
+
 /** Applies `actions` and returns a sample of the viewer's output for every STEP_MS. */
 async function simulateActions(simulation, actions) {
   const samples = [];
@@ -64,7 +68,7 @@ async function simulateActions(simulation, actions) {
 
     if ((action.type === 'start' && canStart) || (action.type === 'resume' && canResume)) {
       lastHaltType = null;
-    } else if (action.type === 'pauseViewer' || (action.type === 'stop' && lastHaltType === null)) {
+    } else if (action.type === 'pauseViewer' || (isTherapistHalt(action) && lastHaltType === null)) {
       lastHaltType = action.type;
       haltedAtMs = performance.now();
     }
@@ -116,11 +120,11 @@ it('never plays more than 15 s after the last therapist message', async () => {
   });
 });
 
-it('never restarts after a Stop or a client pause without a newer Start or Resume', async () => {
+it('never restarts after a Stop, a client pause or a backgrounded panel without a newer Start or Resume', async () => {
   await assertProperty((samples) => {
     // A command that precedes the Stop on the network is valid for 2 s, and the viewer cannot know of the Stop yet.
     const isHaltBinding = ({ lastHaltType, msSinceHalt }) =>
-      lastHaltType === 'pauseViewer' || (lastHaltType === 'stop' && msSinceHalt >= 2000);
+      lastHaltType === 'pauseViewer' || (lastHaltType !== null && msSinceHalt >= 2000);
 
     expect(samples.filter((sample) => sample.hasRestarted && isHaltBinding(sample))).toEqual([]);
   });

@@ -26,7 +26,7 @@ export function createTherapistRun({ timeouts, sendCommand }) {
   // Upper bound of the viewer's heartbeat deadline, for as long as the viewer may be playing.
   let viewerDeadlineMs = -Infinity;
 
-  const isInProgress = () => runIntent !== 'stopped' || performance.now() < viewerDeadlineMs;
+  const canViewerBePlaying = () => performance.now() < viewerDeadlineMs;
 
   function issueCommand(type, nextRunIntent, fields) {
     runIntent = nextRunIntent;
@@ -99,8 +99,8 @@ export function createTherapistRun({ timeouts, sendCommand }) {
     if (hasViewerLostRun) {
       setPauseReason('clientReloaded');
     } else if (phase === 'paused') {
-      // The report is the authority on the client's side: a Resume may have played without a confirmation.
-      pauseReason = isClientSidePause(pauseReason) ? null : pauseReason;
+      // A Resume may have played without a confirmation. The outage that followed it has an unknown duration.
+      pauseReason = isClientSidePause(pauseReason) ? 'longOutage' : pauseReason;
       setPauseReason(isClientSidePause(report.pauseReason) ? report.pauseReason : 'connection', lastContactAtMs);
     }
   }
@@ -117,7 +117,7 @@ export function createTherapistRun({ timeouts, sendCommand }) {
   function getUnconfirmedCommand() {
     const isOverdue = pendingSentAt !== null && performance.now() - pendingSentAt >= timeouts.confirmationTimeoutMs;
 
-    if (!isOverdue || !isInProgress()) {
+    if (!isOverdue || !canViewerBePlaying()) {
       return null;
     }
 
@@ -205,7 +205,7 @@ export function createTherapistRun({ timeouts, sendCommand }) {
       return {
         run: reportedRun.getRun(),
         phase: getPhase(reportedPhase),
-        isRunInProgress: isInProgress(),
+        isRunInProgress: runIntent !== 'stopped' || canViewerBePlaying(),
         isViewerPlaying: reportedPhase === 'playing',
         pauseReason: runIntent === 'paused' ? pauseReason : null,
         unconfirmedCommand: getUnconfirmedCommand(),

@@ -121,6 +121,7 @@ export function createTherapistSession({ config, sessionId, accessToken }) {
 
     latestReport = report;
     therapistRun.applyReport(report, isAcknowledgement, lastContactAtMs);
+    therapistRun.expireAutomaticResume();
 
     if (isAcknowledgement && monitor.hasRecentRoundTrip()) {
       if (therapistRun.canResumeAutomatically()) {
