@@ -1,3 +1,5 @@
+/** @typedef {import('@/store/api/schema').components['schemas']['EntitlementResponse']} Entitlement */
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 const CACHE_LIFETIME_MS = 7 * DAY_MS;
 const MAX_CLOCK_ROLLBACK_MS = DAY_MS;
@@ -7,7 +9,7 @@ const TRIAL_DAY_COUNT = 7;
  * Returns the status that the cache supports at device time `nowMs`. A subscription outlasts its `expiresAt` here,
  * because it may have been renewed since.
  *
- * @param {{ entitlement: object | null, verifiedAtMs: number | null }} cache
+ * @param {{ entitlement: Entitlement | null, verifiedAtMs: number | null }} cache
  * @returns {'trial' | 'active' | 'expired' | 'none' | 'unverified'} `unverified` if only the server can tell.
  */
 export function getCachedStatus({ entitlement, verifiedAtMs }, nowMs) {

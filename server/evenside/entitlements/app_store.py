@@ -54,10 +54,14 @@ class AppStoreVerifier:
         verifier = environment.signed_data_verifier
 
         item = await fetch_last_transaction(environment.api_client, original_transaction_id)
-        transaction = await decode_signed_data(
-            verifier.verify_and_decode_signed_transaction, item.signedTransactionInfo
-        )
-        renewal_info = await decode_signed_data(verifier.verify_and_decode_renewal_info, item.signedRenewalInfo)
+        try:
+            transaction = await decode_signed_data(
+                verifier.verify_and_decode_signed_transaction, item.signedTransactionInfo
+            )
+            renewal_info = await decode_signed_data(verifier.verify_and_decode_renewal_info, item.signedRenewalInfo)
+        except InvalidPurchaseError as error:
+            # This data came from Apple, not from a device, so the fault is ours and must expire no one.
+            raise StoreUnavailableError("The App Store's response failed signature verification.") from error
 
         grace_period_end_ms = (
             renewal_info.gracePeriodExpiresDate if item.status == Status.BILLING_GRACE_PERIOD else None

@@ -41,7 +41,7 @@ class SubscriptionPurchase(BaseModel):
 
     @property
     def is_active(self) -> bool:
-        # A cancelled subscription runs to the end of the paid period, and is then reported as expired.
+        # A cancelled subscription runs to the end of the paid period.
         return self.state.removeprefix("SUBSCRIPTION_STATE_") in ("ACTIVE", "IN_GRACE_PERIOD", "CANCELED")
 
     @property

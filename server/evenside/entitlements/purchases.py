@@ -72,10 +72,12 @@ async def deliver_purchase(
     The owner is the first that exists of: the buyer, the account that already holds the purchase, and `account_id`.
     """
     buyer_id = select(TherapistAccount.id).where(TherapistAccount.id == purchase.buyer_account_id).scalar_subquery()
+    # Google Play can still report a subscription as cancelled after its last period has ended.
+    is_active = purchase.is_active and (purchase.will_renew or now < purchase.expires_at)
     state = {
         "plan": purchase.plan,
-        "expires_at": purchase.expires_at if purchase.is_active else min(purchase.expires_at, now),
-        "is_purchase_active": purchase.is_active,
+        "expires_at": purchase.expires_at if is_active else min(purchase.expires_at, now),
+        "is_purchase_active": is_active,
         "will_renew": purchase.will_renew,
         "verified_at": now,
     }

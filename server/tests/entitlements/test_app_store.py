@@ -60,3 +60,13 @@ async def test_unavailable_ocsp_responder_returns_503(therapist, app_store, subs
     response = await submit_purchase(therapist, app_store, subscription)
 
     assert get_error(response) == (503, "store_unavailable")
+
+
+async def test_response_signed_under_a_new_root_expires_no_one(
+    therapist, app_store, subscription, submit_purchase, get_entitlement, clock
+):
+    await submit_purchase(therapist, app_store, subscription)
+    app_store.chain = app_store.create_chain()
+    clock.advance(days=31)
+
+    assert (await get_entitlement(therapist))["status"] == "active"

@@ -39,7 +39,7 @@ async def test_cancelled_subscription_stays_active_without_renewal(therapist, su
     assert (entitlement["status"], entitlement["willRenew"]) == ("active", False)
 
 
-@pytest.mark.parametrize("state", ["expired", "on_hold"])
+@pytest.mark.parametrize("state", ["expired", "on_hold", "cancelled"])
 async def test_unpaid_subscription_expires(therapist, subscription, get_entitlement, clock, state):
     subscription.state = state
     clock.advance(days=31)
