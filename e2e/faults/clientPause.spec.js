@@ -1,0 +1,49 @@
+import { getBeeps } from '../support/audioRecorder';
+import { expectSilenceAfterRoundTrips, getAudioTimeMs } from './support/audioAssertions';
+import { expect, test } from './support/fixtures';
+import { getSocketMessages } from './support/socketRecorder';
+import { getButton, getHeading, resumeSet } from './support/steps';
+
+/** Presses the client's Pause, and returns the audio time from which the viewer must be silent. */
+async function pauseAsClient(client) {
+  await getButton(client, 'Pause').click();
+  await expect(getHeading(client, 'Paused')).toBeVisible();
+
+  return getAudioTimeMs(client);
+}
+
+test('does not resume automatically after the client paused while offline', async ({ startPlayingSession }) => {
+  const devices = await startPlayingSession();
+  const { panel, client, clientNetwork } = devices;
+
+  clientNetwork.disconnect();
+  await expect(getHeading(client, 'Reconnecting…')).toBeVisible();
+  await expect(panel.status).toHaveText('Disconnected');
+
+  const pausedAtMs = await pauseAsClient(client);
+
+  clientNetwork.restore();
+
+  await expect(panel.message).toContainText('Paused by your client.');
+  await expectSilenceAfterRoundTrips(devices, pausedAtMs);
+  await expect(panel.setCount).toHaveText('0');
+});
+
+test('stays paused when a settings change arrives after the client paused', async ({ startPlayingSession }) => {
+  const devices = await startPlayingSession();
+  const { therapist, panel, client, clientNetwork } = devices;
+
+  clientNetwork.stall();
+  await therapist.getByRole('radio', { name: 'Low' }).click();
+  await expect.poll(() => getSocketMessages(therapist, 'sent', 'heartbeat').at(-1).settings.tone).toBe('low');
+
+  const pausedAtMs = await pauseAsClient(client);
+
+  clientNetwork.restore();
+
+  await expect(panel.message).toContainText('Paused by your client.');
+  await expectSilenceAfterRoundTrips(devices, pausedAtMs);
+
+  await resumeSet(devices);
+  expect((await getBeeps(client)).at(-1).frequencyHz).toBe(220);
+});
