@@ -1,9 +1,8 @@
 import { readJson } from './repository.mjs';
 
 /** Vite plugin that emits the files with which iOS and Android verify that the site's join link may open the app. */
-export function emitAssociationFiles() {
+export function emitAssociationFiles(deployment = readJson('deployment.json')) {
   const app = readJson('app.json');
-  const deployment = readJson('deployment.json');
   const contentsByFileName = {
     '.well-known/apple-app-site-association': {
       applinks: {

@@ -29,6 +29,7 @@ export function runReactNative(args) {
   return execFileSync(process.execPath, ['node_modules/react-native/cli.js', ...args], {
     cwd: REPOSITORY_ROOT,
     encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
 }
 
