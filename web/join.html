@@ -8,7 +8,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#0f5c63" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#12383d" media="(prefers-color-scheme: dark)" />
-    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <!-- Inlined, because browsers fetch an icon file again after the page has loaded. -->
+    <link rel="icon" href="./favicon.svg?inline" type="image/svg+xml" />
     <title>Join your session · Evenside</title>
   </head>
   <body>

@@ -9,12 +9,20 @@ const { API_URL = deployment.apiUrl, SITE_URL = deployment.siteUrl } = process.e
 
 const resolvePath = (relativePath) => fileURLToPath(new URL(relativePath, import.meta.url));
 
+// Join is built on its own. The free tool's slider is CommonJS and prevents tree-shaking of react-native-web,
+// which would add 40 KB to a chunk that both pages share.
+const BUILD_ENVIRONMENTS = {
+  client: { build: { emptyOutDir: true } },
+  join: { consumer: 'client', build: { emptyOutDir: false, rolldownOptions: { input: resolvePath('join.html') } } },
+};
+
 /** Vite plugin that makes the browser refuse every origin but the site's and the API's. */
 function injectContentSecurityPolicy() {
   const apiOrigin = new URL(API_URL).origin;
   const directives = [
     "default-src 'self'",
     "base-uri 'none'",
+    'img-src data:',
     `connect-src 'self' ${apiOrigin} ${apiOrigin.replace(/^http/, 'ws')}`,
     // react-native-web inserts its style sheet at run time.
     "style-src 'self' 'unsafe-inline'",
@@ -29,7 +37,7 @@ function injectContentSecurityPolicy() {
   };
 }
 
-export default defineConfig(({ mode }) =>
+export default defineConfig(({ command, mode }) =>
   mergeConfig(createSharedConfig({ name: 'site', mode }), {
     root: resolvePath('.'),
     plugins: [emitAssociationFiles(), injectContentSecurityPolicy()],
@@ -43,12 +51,6 @@ export default defineConfig(({ mode }) =>
       // React Native Elements requires the icon font in code that is tree-shaken, which would still emit the font.
       rolldownOptions: { external: (id, importer) => id.includes('vector-icons') && importer.includes('@rneui') },
     },
-    // Join is built on its own. The free tool's slider is CommonJS and prevents tree-shaking of react-native-web,
-    // which would add 40 KB to a chunk that both pages share.
-    builder: {},
-    environments: {
-      client: { build: { emptyOutDir: true } },
-      join: { consumer: 'client', build: { emptyOutDir: false, rolldownOptions: { input: resolvePath('join.html') } } },
-    },
+    ...(command === 'build' && { builder: {}, environments: BUILD_ENVIRONMENTS }),
   }),
 );
