@@ -2,6 +2,7 @@ import { expectNoAxeViolations } from './support/accessibility';
 import { signIn } from './support/account';
 import { getBeeps, waitForBeeps } from './support/audioRecorder';
 import { expect, test } from './support/fixtures';
+import { callAdapter } from './support/previewFakes';
 import { openInPersonSession } from './support/sessionScreen';
 
 function getOnsetIntervalsMs(beeps) {
@@ -103,4 +104,33 @@ test('Stop acts when it is pressed, and a release after the Start lock starts no
   await page.keyboard.up('Enter');
   await expect(session.message).toHaveText('Stopped.');
   await expect(session.setCount).toHaveText('2');
+});
+
+test('Stop is fully visible and stays in place when a message appears, in every layout', async ({ openApp }) => {
+  const page = await openApp();
+
+  await signIn(page);
+
+  const session = await openInPersonSession(page);
+
+  await session.startButton.click();
+
+  for (const [width, height] of [
+    [320, 568],
+    [568, 320],
+    [820, 1180],
+  ]) {
+    await page.setViewportSize({ width, height });
+    // Hovering waits until the button is stable and not covered.
+    await session.stopButton.hover();
+
+    const bounds = await session.stopButton.boundingBox();
+
+    await callAdapter(page, 'audioSession', 'interrupt');
+    await expect(session.resumeButton).toBeInViewport({ ratio: 1 });
+    await expect(session.stopButton).toBeInViewport({ ratio: 1 });
+    expect(await session.stopButton.boundingBox()).toEqual(bounds);
+    expect(bounds.height).toBeGreaterThanOrEqual(88);
+    await session.resumeButton.click();
+  }
 });

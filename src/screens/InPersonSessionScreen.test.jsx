@@ -181,6 +181,16 @@ describe('audio output', () => {
     expect(screen.getByText(/^The sound could not start/)).toBeOnTheScreen();
   });
 
+  it('names the interruption when it also stops the audio clock', async () => {
+    const { device } = await renderSession({ clockRate: 0 });
+
+    await playFor(100);
+    act(() => device.interruptAudio());
+    await advanceTime(3000);
+
+    expect(screen.getByText(/^Paused: a call/)).toBeOnTheScreen();
+  });
+
   it('plays one beep on the side chosen in the sound check', async () => {
     const { device } = await renderSession();
 

@@ -75,6 +75,6 @@ export function InviteActions({ details }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.md, marginTop: Spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.md, marginVertical: Spacing.xs },
   button: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
 });

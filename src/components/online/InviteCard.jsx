@@ -61,7 +61,7 @@ const useStyles = makeStyles((theme) => ({
     flexWrap: 'wrap',
     rowGap: Spacing.md,
   },
-  column: { flexBasis: 300, flexGrow: 1, flexShrink: 1 },
+  column: { flexBasis: 300, flexGrow: 1, maxWidth: '100%' },
   // Scanners need dark modules and a light margin in the dark theme too.
   qrCode: {
     backgroundColor: theme.colors.qrBackground,

@@ -9,13 +9,9 @@ import { getOnlineRunMessage } from '@/components/online/onlineRunMessage';
 import { StimulusPreview } from '@/components/online/StimulusPreview';
 import { useJoinDetails } from '@/components/online/useJoinDetails';
 import { useOnlineEndConfirmation } from '@/components/online/useOnlineEndConfirmation';
-import { PresetPicker } from '@/components/presets/PresetPicker';
-import { RunControls } from '@/components/session/RunControls';
 import { SessionActions } from '@/components/session/SessionActions';
 import { SessionControls } from '@/components/session/SessionControls';
-import { SessionCounters } from '@/components/session/SessionCounters';
 import { SessionLayout } from '@/components/session/SessionLayout';
-import { StatusChip } from '@/components/session/StatusChip';
 import { useSessionLayout } from '@/components/session/useSessionLayout';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useSessionSnapshot } from '@/hooks/useSessionSnapshot';
@@ -25,7 +21,7 @@ const EXPIRY_WARNING_MINUTES = 30;
 export function OnlinePanel({ onlineSession, session }) {
   const { t } = useTranslation();
   const snapshot = useSessionSnapshot(session);
-  const { isCompact, isTablet } = useSessionLayout();
+  const { isCompact, previewHeight } = useSessionLayout();
   const joinDetails = useJoinDetails(onlineSession);
 
   useKeepAwake();
@@ -33,19 +29,16 @@ export function OnlinePanel({ onlineSession, session }) {
 
   const { clientStatus, isRunInProgress, lockoutEndsAtMs, run, settings } = snapshot;
   const isInviting = clientStatus === 'waiting' && !isRunInProgress;
-  const hasCounters = !isInviting || run !== null;
 
   return (
     <SessionLayout
-      chips={
-        <>
-          <StatusChip status={getClientStatus(snapshot)} />
-          {!isInviting && <JoinDetailsButton {...joinDetails} isCompact={isCompact} isDisabled={isRunInProgress} />}
-          <PresetPicker isDisabled={isRunInProgress} settings={settings} onSelect={session.updateSettings} />
-        </>
+      actionChip={
+        !isInviting && <JoinDetailsButton {...joinDetails} isCompact={isCompact} isDisabled={isRunInProgress} />
       }
-      counters={hasCounters && <SessionCounters isCompact={isCompact} isLarge={isTablet} session={session} />}
-      runControls={<RunControls getMessage={getOnlineRunMessage} session={session} />}
+      getMessage={getOnlineRunMessage}
+      hasCounters={!isInviting || run !== null}
+      session={session}
+      status={getClientStatus(snapshot)}
       title={t('online:title')}
     >
       <CountdownNotice
@@ -66,7 +59,7 @@ export function OnlinePanel({ onlineSession, session }) {
       {isInviting ? (
         <InviteCard {...joinDetails} title={t('online:invite.title')} />
       ) : (
-        <StimulusPreview session={session} settings={settings} />
+        <StimulusPreview height={previewHeight} session={session} settings={settings} />
       )}
       <SessionControls hasLight session={session}>
         <SessionActions session={session} />

@@ -47,5 +47,5 @@ export function ReplaceDetailsButton({ replacement: { error, isLoading, replaceD
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm, justifyContent: 'flex-end' },
-  button: { marginBottom: -Spacing.sm },
+  button: { marginBottom: -Spacing.sm, marginTop: -Spacing.xs },
 });

@@ -15,13 +15,13 @@ import { Radius, Spacing } from '@/theme/layout';
 const PREVIEW_LOOK = { ...DEFAULT_LOOK, size: 'L' };
 
 /** A small copy of the stimulus, driven by the run that the viewer reports. */
-export function StimulusPreview({ session, settings }) {
+export function StimulusPreview({ session, settings, height = 48 }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
   if (!isStimulusEnabled(settings)) {
     return (
-      <View style={styles.strip}>
+      <View style={[styles.strip, { height }]}>
         <Icon color="accent" path={mdiHeadphones} size={18} />
         <Text color="accent" variant="captionStrong">
           {t('session:outputModes.soundOnly')}
@@ -31,7 +31,7 @@ export function StimulusPreview({ session, settings }) {
   }
 
   return (
-    <View accessible aria-label={t('online:viewer.preview')} role="img" style={styles.strip}>
+    <View accessible aria-label={t('online:viewer.preview')} role="img" style={[styles.strip, { height }]}>
       <Stimulus look={PREVIEW_LOOK} session={session} />
     </View>
   );
@@ -42,11 +42,10 @@ const useStyles = makeStyles((theme) => ({
     alignItems: 'center',
     backgroundColor: VIEWER_BACKGROUNDS.dark,
     borderColor: theme.colors.divider,
-    borderRadius: Radius.pill,
+    borderRadius: Radius.hero,
     borderWidth: 1,
     flexDirection: 'row',
     gap: Spacing.sm,
-    height: 48,
     justifyContent: 'center',
   },
 }));

@@ -9,8 +9,10 @@ import { Touchable } from '@/components/Touchable';
 import { useSessionSnapshot } from '@/hooks/useSessionSnapshot';
 import { CONTROL_HEIGHT, Radius, Spacing } from '@/theme/layout';
 
+const DEFAULT_HEIGHT = 92;
+
 /** Start and Stop are one element, so that a screen reader's focus stays on it. Stop acts on touch-down. */
-export function RunButton({ session, isCompact }) {
+export function RunButton({ session, isCompact, height = isCompact ? CONTROL_HEIGHT : DEFAULT_HEIGHT }) {
   const { t } = useTranslation();
   const { canStart, isRunInProgress } = useSessionSnapshot(session);
   const styles = useStyles();
@@ -49,7 +51,7 @@ export function RunButton({ session, isCompact }) {
   return (
     <Touchable
       isDisabled={!isRunInProgress && !canStart}
-      style={[styles.button, isCompact && styles.compactButton, isRunInProgress && styles.stopButton]}
+      style={[styles.button, { height }, isCompact && styles.compactButton, isRunInProgress && styles.stopButton]}
       onPointerDown={handlePressDown}
       onPress={handlePress}
       onPressIn={handlePressIn}
@@ -70,9 +72,8 @@ const useStyles = makeStyles((theme) => ({
     borderRadius: Radius.hero,
     flexDirection: 'row',
     gap: Spacing.sm,
-    height: 92,
     justifyContent: 'center',
   },
-  compactButton: { borderRadius: Radius.control, height: CONTROL_HEIGHT, paddingHorizontal: Spacing.xl },
+  compactButton: { borderRadius: Radius.control, paddingHorizontal: Spacing.xl },
   stopButton: { backgroundColor: theme.colors.danger },
 }));

@@ -15,7 +15,7 @@ function getAction(t, session, { canResume, connectionStatus }) {
 }
 
 /** The message line and the Start or Stop button. Anchor it to the bottom edge, so that no message moves Stop. */
-export function RunControls({ session, getMessage = getLocalRunMessage }) {
+export function RunControls({ session, buttonHeight, getMessage = getLocalRunMessage }) {
   const { t } = useTranslation();
   const snapshot = useSessionSnapshot(session);
 
@@ -25,7 +25,7 @@ export function RunControls({ session, getMessage = getLocalRunMessage }) {
         action={getAction(t, session, snapshot)}
         message={getMessage(t, snapshot, session.getCounters().setCount)}
       />
-      <RunButton session={session} />
+      <RunButton height={buttonHeight} session={session} />
     </View>
   );
 }

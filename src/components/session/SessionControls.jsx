@@ -71,7 +71,7 @@ export function SessionControls({ session, hasLight, children }) {
 
 const styles = StyleSheet.create({
   columns: { alignItems: 'flex-start', flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.md },
-  column: { flexBasis: COLUMN_MIN_WIDTH, flexGrow: 1, flexShrink: 1, gap: Spacing.md },
+  column: { flexBasis: COLUMN_MIN_WIDTH, flexGrow: 1, gap: Spacing.md, maxWidth: '100%' },
   setCard: { gap: Spacing.xs, paddingVertical: Spacing.sm },
   outputMode: { paddingVertical: Spacing.sm },
 });

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProgressRing } from '@/components/ProgressRing';
 import { Counter } from '@/components/session/Counter';
+import { ProgressBar } from '@/components/session/ProgressBar';
 import { useSessionCounters } from '@/hooks/useSessionCounters';
 import { formatDuration } from '@/i18n/format';
 import { INTER_SET_DELAY_MS } from '@/stimulation/settings';
 import { Spacing } from '@/theme/layout';
 
-const RING_SIZE = 144;
-const LARGE_RING_SIZE = 232;
+const MINUTE_MS = 60000;
+const DEFAULT_RING_SIZE = 144;
 
 function describeSet(t, { delayRemainingMs, passCount, setElapsedMs, setPassLimit, setProgress }) {
   const isCountingToLimit = setPassLimit !== null && setProgress < 1;
@@ -26,63 +27,61 @@ function describeSet(t, { delayRemainingMs, passCount, setElapsedMs, setPassLimi
     };
   }
 
-  return { label: t('session:counters.setTime'), value: formatDuration(setElapsedMs), detail, progress: setProgress };
+  return {
+    label: t('session:counters.setTime'),
+    value: formatDuration(setElapsedMs),
+    detail,
+    // A set without a limit fills the ring once a minute.
+    progress: setProgress ?? (setElapsedMs / MINUTE_MS) % 1,
+  };
 }
 
 /** The three counters, in the header's colors. This is the only component that re-renders on a tick. */
-export function SessionCounters({ session, isCompact, isLarge }) {
+export function SessionCounters({ session, isCompact, ringSize = DEFAULT_RING_SIZE }) {
   const { t } = useTranslation();
   const counters = useSessionCounters(session);
 
-  const { progress, ...set } = describeSet(t, counters);
+  const { detail, progress, ...set } = describeSet(t, counters);
+  const isLarge = ringSize > DEFAULT_RING_SIZE;
   const captionVariant = isLarge ? 'body' : 'small';
-  const setProps = { ...set, captionVariant, testID: 'set-time' };
-  const sideProps = {
-    captionVariant,
-    style: [styles.side, isCompact && styles.compactSide],
-    valueVariant: isLarge ? 'display' : 'heading',
-  };
+  const columnProps = { captionVariant, style: styles.column, valueVariant: isLarge ? 'display' : 'heading' };
 
   return (
-    <View style={[styles.row, !isCompact && styles.ringRow, isLarge && styles.largeRow]}>
-      <Counter {...sideProps} label={t('session:counters.setCount')} testID="set-count" value={counters.setCount} />
-      {isCompact ? (
-        <Counter {...setProps} style={styles.compactSet} valueVariant="title" />
-      ) : (
-        <ProgressRing progress={progress} size={isLarge ? LARGE_RING_SIZE : RING_SIZE} strokeWidth={isLarge ? 10 : 7}>
-          <Counter
-            {...setProps}
-            isLabelFirst
-            style={styles.ringContent}
-            valueStyle={isLarge && styles.largeValue}
-            valueVariant="display"
-          />
-        </ProgressRing>
-      )}
-      <Counter
-        {...sideProps}
-        label={t('session:counters.sessionTime')}
-        testID="session-time"
-        value={formatDuration(counters.sessionElapsedMs)}
-      />
+    <View style={styles.counters}>
+      <View style={[styles.row, !isCompact && styles.ringRow]}>
+        <Counter {...columnProps} label={t('session:counters.setCount')} testID="set-count" value={counters.setCount} />
+        {isCompact ? (
+          <Counter {...columnProps} {...set} testID="set-time" />
+        ) : (
+          <ProgressRing progress={progress} size={ringSize} strokeWidth={isLarge ? 12 : 7}>
+            <Counter
+              {...set}
+              isLabelFirst
+              captionVariant={captionVariant}
+              detail={detail}
+              style={styles.ringContent}
+              testID="set-time"
+              valueStyle={{ fontSize: ringSize / 4, lineHeight: Math.round(ringSize * 0.3) }}
+              valueVariant="display"
+            />
+          </ProgressRing>
+        )}
+        <Counter
+          {...columnProps}
+          label={t('session:counters.sessionTime')}
+          testID="session-time"
+          value={formatDuration(counters.sessionElapsedMs)}
+        />
+      </View>
+      {isCompact && <ProgressBar label={detail} progress={progress} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    alignSelf: 'center',
-    flexDirection: 'row',
-    gap: Spacing.xs,
-    maxWidth: 680,
-    paddingHorizontal: Spacing.sm,
-    width: '100%',
-  },
+  counters: { alignSelf: 'center', gap: Spacing.xs, maxWidth: 760, paddingHorizontal: Spacing.sm, width: '100%' },
+  row: { flexDirection: 'row', gap: Spacing.xs },
   ringRow: { alignItems: 'center' },
-  largeRow: { paddingVertical: Spacing.sm },
-  side: { flex: 1 },
-  compactSide: { paddingTop: 6 },
-  compactSet: { flex: 1.2 },
+  column: { flex: 1 },
   ringContent: { maxWidth: '76%' },
-  largeValue: { fontSize: 60, lineHeight: 72 },
 });

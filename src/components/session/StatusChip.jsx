@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { TOUCH_TARGET_SIZE } from '@/theme/layout';
 
 /** The hero's headphone or client status. Screen readers announce each change. */
 export function StatusChip({ status: { icon, labelKey, variant } }) {
@@ -14,4 +15,4 @@ export function StatusChip({ status: { icon, labelKey, variant } }) {
   return <Chip icon={icon} label={label} role="status" style={styles.chip} testID="session-status" variant={variant} />;
 }
 
-const styles = StyleSheet.create({ chip: { flexShrink: 1 } });
+const styles = StyleSheet.create({ chip: { minHeight: TOUCH_TARGET_SIZE } });

@@ -46,7 +46,8 @@ const AUDIO_WARNING_KEYS = {
 export function getLocalRunMessage(t, snapshot, setCount) {
   const { audioStatus, pauseReason } = snapshot;
 
-  if (audioStatus === 'blocked') {
+  // A call stops the audio engine on iOS, which the pause reason explains better.
+  if (audioStatus === 'blocked' && pauseReason === null) {
     return createMessage(t('session:messages.audioFailure'), 'danger');
   }
 
