@@ -62,10 +62,8 @@ def check_client_lease(online_session: OnlineSession, client_lease_id: UUID | No
         raise SessionInUseError
 
 
-def check_participant(online_session: OnlineSession | None, participant: Participant, now: datetime) -> None:
+def check_participant(online_session: OnlineSession, participant: Participant) -> None:
     """Raise the reason why `online_session` no longer admits `participant`, if there is one."""
-    online_session = require_open_session(online_session, now)
-
     if participant.role == "client":
         check_client_lease(online_session, participant.grant_id, participant.credentials_version)
     elif participant.grant_id != online_session.controller_id:

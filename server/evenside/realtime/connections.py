@@ -5,7 +5,6 @@ from datetime import datetime
 from uuid import UUID
 
 from evenside.online_sessions.participants import Participant
-from evenside.realtime.presence import Presence
 from evenside.realtime.rate_limiter import MessageRateLimiter
 
 
@@ -18,10 +17,12 @@ class Connection:
     saved_heartbeat_at: datetime
     rate_limiter: MessageRateLimiter
     join_token_issued_at: datetime | None = None
-    presence: Presence | None = None
-    # The sequence number of the database read that `presence` came from.
-    read_sequence_number: int = 0
     has_logged_invalid_message: bool = False
+
+    # The newest database read that was applied to this socket.
+    read_sequence_number: int = 0
+    state_hash: str | None = ""
+    presence: dict[str, object] | None = None
 
 
 class ConnectionRegistry:
@@ -51,6 +52,3 @@ class ConnectionRegistry:
 
     def get_all_connections(self) -> list[Connection]:
         return list(self._by_socket_id.values())
-
-    def get_session_ids(self) -> list[UUID]:
-        return list(self._by_session_id)

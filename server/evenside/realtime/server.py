@@ -6,6 +6,7 @@ from functools import partial
 from uuid import UUID
 
 import socketio
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from evenside.context import Context
 from evenside.database import DATABASE_ERRORS, log_database_error, suppress_database_errors
@@ -104,14 +105,15 @@ class RealtimeServer:
             await self._remove_connection(socket_id, save_disconnect)
 
     async def _remove_connection(
-        self, socket_id: str, save_removal: Callable[[Context, Connection], Awaitable[None]]
+        self, socket_id: str, save_removal: Callable[[AsyncSession, Connection], Awaitable[None]]
     ) -> None:
         connection = self._transport.connections.remove_connection(socket_id)
         if connection is None:
             return
 
         try:
-            await save_removal(self._context, connection)
+            async with self._context.create_db_session.begin() as db_session:
+                await save_removal(db_session, connection)
         except DATABASE_ERRORS as error:
             log_database_error("Disconnect", error)
             await self._report_absence(connection)
@@ -121,6 +123,5 @@ class RealtimeServer:
     async def _report_absence(self, connection: Connection) -> None:
         """Tell the peer from memory: a viewer must stop when its therapist is gone, also during a database outage."""
         if connection.presence:
-            payload = connection.presence.build_payload(self._context.get_now())
-            payload[f"{connection.participant.role}Connected"] = False
-            await self._transport.send_to_peer(connection, "presence", payload)
+            presence = connection.presence | {f"{connection.participant.role}Connected": False}
+            await self._transport.send_to_peer(connection, "presence", presence)

@@ -57,6 +57,10 @@ class Transport:
     def is_remote(self, socket_id: str) -> bool:
         return self._has_other_processes and not self.is_local(socket_id)
 
+    def may_socket_exist(self, socket_id: str) -> bool:
+        """Return False for a socket id that this server, the only process, stored before a crash."""
+        return self._has_other_processes or self.is_local(socket_id)
+
     async def register_connection(self, connection: Connection) -> None:
         participant = connection.participant
         self.connections.add_connection(connection)
