@@ -4,6 +4,7 @@ import { getBeeps, waitForBeeps } from './support/audioRecorder';
 import { expect, test } from './support/fixtures';
 import { createOnlineSession, joinAsClient, submitJoinCredentials } from './support/onlineSession';
 import { getSessionScreen } from './support/sessionScreen';
+import { getStimulusPositions, startStimulusRecording } from './support/stimulusRecorder';
 
 async function openJoinScreen(openApp) {
   const therapistPage = await openApp();
@@ -70,4 +71,25 @@ test('acceptance check 11: five wrong passwords lock joining for 10 minutes', as
 
   await submitJoinCredentials(sitePage, joinDetails);
   await expect(sitePage.getByRole('timer')).toBeVisible();
+});
+
+test('Arabic mirrors the Viewer during a session, but not the stimulus', async ({ openApp }) => {
+  const { therapistPage, clientPage, joinDetails } = await openJoinScreen(openApp);
+
+  await submitJoinCredentials(clientPage, joinDetails);
+  await clientPage.getByRole('button', { name: 'Language English' }).click();
+  await clientPage.getByRole('radio', { name: 'العربية' }).click();
+  await startStimulusRecording(clientPage);
+  await therapistPage.getByRole('slider', { name: 'Speed' }).press('Home');
+  await getSessionScreen(therapistPage).startButton.click();
+
+  const [, rightBeep, leftBeep] = await waitForBeeps(clientPage, 4);
+  const positions = await getStimulusPositions(clientPage);
+  const getRelativeX = (beep) => positions.find(({ pageTimeMs }) => pageTimeMs >= beep.pageTimeMs).relativeX;
+  const statusBounds = await clientPage.getByTestId('viewer-canvas').getByRole('status').boundingBox();
+
+  expect(statusBounds.x).toBeGreaterThan(195);
+  expect([leftBeep.side, rightBeep.side]).toEqual(['left', 'right']);
+  expect(getRelativeX(leftBeep)).toBeLessThan(0.5);
+  expect(getRelativeX(rightBeep)).toBeGreaterThan(0.5);
 });

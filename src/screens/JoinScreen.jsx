@@ -76,7 +76,7 @@ export function JoinScreen({
       )}
       {error && <JoinErrorNotice error={error} isLink={!!joinCode} onLockoutEnd={clearError} />}
       <Button
-        isDisabled={isOffline || error?.errorCode === 'join_locked'}
+        isDisabled={error?.errorCode === 'join_locked'}
         isLoading={isJoining}
         title={isJoining ? t('client:viewer.connecting') : submitTitle}
         onPress={submit}

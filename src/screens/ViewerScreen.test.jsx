@@ -73,14 +73,14 @@ it('plays the sound check on the pressed side', async () => {
 });
 
 it.each([
-  ['a set', PLAYING],
-  ['the inter-set delay', { phase: 'interSetDelay' }],
-  ['an outage', OUTAGE],
-  ['a pause that can end automatically', { phase: 'paused', pauseReason: 'therapist' }],
-])('offers Pause during %s', async (_description, snapshot) => {
+  ['Pause', 'a set', PLAYING],
+  ['Pause', 'the inter-set delay', { phase: 'interSetDelay' }],
+  ['Pause', 'an outage', OUTAGE],
+  ['Stay paused', 'a pause that can end automatically', { phase: 'paused', pauseReason: 'therapist' }],
+])('offers %s during %s', async (buttonName, _description, snapshot) => {
   const { session } = await renderViewer(snapshot);
 
-  await pressButton('Pause');
+  await pressButton(buttonName);
 
   expect(session.pause).toHaveBeenCalledTimes(1);
 });

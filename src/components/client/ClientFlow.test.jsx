@@ -103,11 +103,12 @@ describe('with credentials', () => {
     expect(screen.getByLabelText('Username')).toHaveDisplayValue('r4w 9ht');
   });
 
-  it('says when the device is offline', async () => {
+  it('reports an offline device but allows an attempt, since that report can be stale', async () => {
     await renderClientFlow();
     await setIsConnected(false);
 
     expect(screen.getByText('You’re offline. Connect to the internet to join.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Join' })).toBeEnabled();
   });
 });
 

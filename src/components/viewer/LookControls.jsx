@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SwatchPicker } from '@/components/viewer/SwatchPicker';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { LOOK_OPTIONS } from '@/look/look';
 import { Spacing } from '@/theme/layout';
 
@@ -16,9 +17,11 @@ const OPTION_KEYS = {
 
 export function LookControls({ look, hasSaveFailed, onChange }) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const styles = useStyles();
 
   const [shapeProps, backgroundProps, sizeProps] = ['shape', 'background', 'size'].map((field) => ({
+    isInline: isShortWindow,
     options: LOOK_OPTIONS[field].map((value) => ({ value, label: t(OPTION_KEYS[field][value]) })),
     value: look[field],
     onChange: (value) => onChange({ ...look, [field]: value }),

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 
-export function PauseButton({ session, isCompact }) {
+/** With `isPaused`, pressing it prevents an automatic resume. */
+export function PauseButton({ session, isCompact, isPaused }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -14,7 +15,7 @@ export function PauseButton({ session, isCompact }) {
       icon={mdiPause}
       isCompact={isCompact}
       style={styles.button}
-      title={t('client:viewer.pause')}
+      title={isPaused ? t('client:viewer.stayPaused') : t('client:viewer.pause')}
       variant="outline"
       onPress={() => session.pause()}
     />

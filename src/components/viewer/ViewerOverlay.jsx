@@ -57,7 +57,7 @@ export function ViewerOverlay({ session, state, rejoin, isPreview, Actions, onEx
       )}
       {canPause && (
         <View style={isPreview ? styles.previewPause : [styles.pause, DIMMED_STYLE]}>
-          <PauseButton isCompact={isPreview} session={session} />
+          <PauseButton isCompact={isPreview} isPaused={state.isConnected && !isRunning} session={session} />
         </View>
       )}
     </OverlayFrame>
