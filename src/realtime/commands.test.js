@@ -129,7 +129,7 @@ it.each([
   viewer.setIsInBackground(true);
   jest.advanceTimersByTime(1000);
 
-  expect(therapist.getSnapshot()).toMatchObject({ phase: expectedPhase, isViewerInBackground: true });
+  expect(therapist.getSnapshot()).toMatchObject({ phase: expectedPhase, isViewerInBackground: true, canResume: false });
 });
 
 it('plays no sound with light only', async () => {

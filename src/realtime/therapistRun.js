@@ -70,7 +70,7 @@ export function createTherapistRun({ timeouts, sendCommand }) {
       setPauseReason(reason, lastContactAtMs);
       issueCommand('pause', 'paused');
       applyIntentToReportedRun();
-    } else if (pauseReason === 'connection') {
+    } else if (pauseReason === 'connection' || reason === 'clientReloaded') {
       setPauseReason(reason, lastContactAtMs);
     }
   }

@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS, mergeSettings } from '@/stimulation/settings';
+import { DEFAULT_SETTINGS, isStimulusEnabled, mergeSettings } from '@/stimulation/settings';
 import { createStartLock } from '@/stimulation/startLock';
 import { createId } from '@/utils/createId';
 import { createSnapshotStore } from '@/utils/snapshotStore';
@@ -43,7 +43,8 @@ export function createTherapistSession({ config, sessionId, accessToken }) {
 
   function createSnapshot() {
     const runStatus = therapistRun.getStatus();
-    const canCommand = isClientReachable() && !isInBackground;
+    const isViewerInBackground = isClientReachable() && latestReport.isInBackground;
+    const canCommand = isClientReachable() && !isInBackground && !(isViewerInBackground && isStimulusEnabled(settings));
 
     startLock.trackRun(runStatus.isRunInProgress, runStatus.phase);
 
@@ -62,7 +63,7 @@ export function createTherapistSession({ config, sessionId, accessToken }) {
       closeCode: connection.getCloseCode(),
       clientStatus: monitor.getClientStatus(),
       viewerAudioStatus: isClientReachable() ? latestReport.audioStatus : null,
-      isViewerInBackground: isClientReachable() && latestReport.isInBackground,
+      isViewerInBackground,
       lockoutEndsAtMs: performance.now() < lockoutEndsAtMs ? lockoutEndsAtMs : null,
     };
   }

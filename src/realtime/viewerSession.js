@@ -49,7 +49,7 @@ export function createViewerSession({ adapters }) {
       return connection.getStatus();
     }
 
-    return viewerRun.getPauseReason() === 'connection' ? 'reconnecting' : 'waiting';
+    return isInProgressPhase(engine.getState().phase) ? 'reconnecting' : 'waiting';
   }
 
   function createSnapshot() {
