@@ -1,7 +1,10 @@
 import pytest
+from sqlalchemy import select
 
-from dev.sample_messages import build_therapist_message
+from dev.sample_messages import build_therapist_message, build_viewer_heartbeat
+from evenside.online_sessions.models import OnlineSession
 from tests.support.http import get_error, join_by_code, serve_app
+from tests.support.waiting import wait_until
 
 
 @pytest.fixture
@@ -56,3 +59,19 @@ async def test_applies_the_12_hour_limit(client_socket, database_proxy, clock):
     clock.advance(hours=12)
 
     assert await client_socket.wait_for_close_code() == "session_expired"
+
+
+async def test_reports_no_timeout_before_every_process_can_save_its_heartbeats(
+    therapist_socket, client_socket, database_proxy, db_session, clock, caplog
+):
+    database_proxy.stop()
+    await wait_until(lambda: "Connection check failed" in caplog.text)
+    clock.advance(minutes=1)
+    await therapist_socket.emit("heartbeat", build_therapist_message("heartbeat"))
+
+    await database_proxy.start()
+    await wait_until(lambda: db_session.scalar(select(OnlineSession.therapist_heartbeat_at == clock())))
+    await client_socket.emit("heartbeat", build_viewer_heartbeat())
+    await wait_until(lambda: db_session.scalar(select(OnlineSession.client_heartbeat_at == clock())))
+
+    assert [presence["clientConnected"] for presence in client_socket.events["presence"]] == [True]

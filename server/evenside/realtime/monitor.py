@@ -1,5 +1,3 @@
-"""Polls PostgreSQL for what no event announces: timeouts, a killed process, and changes that Redis lost."""
-
 import asyncio
 import logging
 from typing import get_args
@@ -8,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from evenside.context import Context
-from evenside.database import suppress_database_errors
+from evenside.database import DATABASE_ERRORS, log_database_error
 from evenside.online_sessions.exceptions import SessionExpiredError
 from evenside.online_sessions.models import OnlineSession
 from evenside.online_sessions.participants import Role
@@ -21,8 +19,10 @@ from evenside.realtime.transport import Transport
 logger = logging.getLogger(__name__)
 
 CHECKS_PER_HEARTBEAT_TIMEOUT = 15
+# After a database outage, other processes' sockets look timed out until those processes have saved their heartbeats.
+RECOVERY_CHECK_COUNT = 5
 # Relayed messages wait while a batch of connections is processed.
-BATCH_SIZE = 1000
+BATCH_SIZE = 500
 
 
 async def flush_heartbeats(db_session: AsyncSession, connections: list[Connection]) -> None:
@@ -38,42 +38,56 @@ async def flush_heartbeats(db_session: AsyncSession, connections: list[Connectio
             connection.saved_heartbeat_at = heartbeat_at
 
 
-async def find_outdated_connections(
-    context: Context, db_session: AsyncSession, connections: list[Connection]
-) -> list[Connection]:
-    rows = await db_session.execute(
-        select(OnlineSession.id, build_state_hash(context)).where(match_sessions(connections))
-    )
-    state_hashes = dict(rows.all())
+class ConnectionMonitor:
+    """Polls PostgreSQL for what no event announces: timeouts, a killed process, and changes that Redis lost."""
 
-    return [item for item in connections if item.state_hash != state_hashes.get(item.online_session_id)]
+    def __init__(self, context: Context, transport: Transport, synchronizer: Synchronizer) -> None:
+        self._context = context
+        self._transport = transport
+        self._synchronizer = synchronizer
+        self._remaining_recovery_check_count = 0
 
+    async def run_checks(self) -> None:
+        while True:
+            await asyncio.sleep(self._context.settings.heartbeat_timeout_seconds / CHECKS_PER_HEARTBEAT_TIMEOUT)
+            try:
+                await self._close_expired_connections()
+                if connections := await self._find_outdated_connections():
+                    online_session_ids = {connection.online_session_id for connection in connections}
+                    await self._synchronizer.update_connections(connections, online_session_ids)
+            except DATABASE_ERRORS as error:
+                log_database_error("Connection check", error)
+                self._remaining_recovery_check_count = RECOVERY_CHECK_COUNT
+            except Exception:
+                logger.exception("Connection check failed")
 
-async def check_connections(context: Context, transport: Transport, synchronizer: Synchronizer) -> None:
-    connections = transport.connections.get_all_connections()
-    now = context.get_now()
+    async def _close_expired_connections(self) -> None:
+        """Apply the time limit without a query, so that it also holds during a database outage."""
+        now = self._context.get_now()
+        for connection in self._transport.connections.get_all_connections():
+            if connection.expires_at <= now:
+                await self._transport.close_socket(connection.participant.socket_id, SessionExpiredError.error_code)
 
-    # The time limit needs no query, so it also holds during a database outage.
-    for connection in connections:
-        if connection.expires_at <= now:
-            await transport.close_socket(connection.participant.socket_id, SessionExpiredError.error_code)
+    async def _find_outdated_connections(self) -> list[Connection]:
+        """Save new heartbeats, then return the connections whose row has changed since it was applied to them."""
+        connections = self._transport.connections.get_all_connections()
+        batches = [connections[index : index + BATCH_SIZE] for index in range(0, len(connections), BATCH_SIZE)]
+        # Built first, so that slow saves below cannot make a heartbeat look timed out.
+        statement = select(OnlineSession.id, build_state_hash(self._context))
+        outdated_connections = []
 
-    for start_index in range(0, len(connections), BATCH_SIZE):
-        batch = connections[start_index : start_index + BATCH_SIZE]
-        async with context.create_db_session() as db_session:
-            await flush_heartbeats(db_session, batch)
-            outdated_connections = await find_outdated_connections(context, db_session, batch)
+        async with self._context.create_db_session() as db_session:
+            for batch in batches:
+                await flush_heartbeats(db_session, batch)
 
-        if outdated_connections:
-            online_session_ids = {connection.online_session_id for connection in outdated_connections}
-            await synchronizer.update_connections(outdated_connections, online_session_ids)
+            if self._remaining_recovery_check_count:
+                self._remaining_recovery_check_count -= 1
+                return []
 
+            for batch in batches:
+                state_hashes = dict((await db_session.execute(statement.where(match_sessions(batch)))).all())
+                outdated_connections += [
+                    item for item in batch if item.state_hash != state_hashes.get(item.online_session_id)
+                ]
 
-async def monitor_connections(context: Context, transport: Transport, synchronizer: Synchronizer) -> None:
-    while True:
-        await asyncio.sleep(context.settings.heartbeat_timeout_seconds / CHECKS_PER_HEARTBEAT_TIMEOUT)
-        try:
-            with suppress_database_errors("Connection check"):
-                await check_connections(context, transport, synchronizer)
-        except Exception:
-            logger.exception("Connection check failed")
+        return outdated_connections

@@ -14,7 +14,7 @@ from evenside.exceptions import ApiError, ServiceUnavailableError
 from evenside.online_sessions.participants import Participant
 from evenside.realtime.connections import Connection
 from evenside.realtime.handshake import accept_handshake
-from evenside.realtime.monitor import monitor_connections
+from evenside.realtime.monitor import ConnectionMonitor
 from evenside.realtime.persistence import save_disconnect, save_leave
 from evenside.realtime.relay import relay_message, renew_join_token
 from evenside.realtime.synchronizer import Synchronizer
@@ -41,7 +41,7 @@ class RealtimeServer:
 
     @asynccontextmanager
     async def run_background_tasks(self) -> AsyncIterator[None]:
-        self._start_task(monitor_connections(self._context, self._transport, self._synchronizer))
+        self._start_task(ConnectionMonitor(self._context, self._transport, self._synchronizer).run_checks())
 
         yield
 
