@@ -17,7 +17,7 @@ it('follows the clock of the session from edge to edge without a React render', 
   const handleRender = jest.fn();
 
   // Reanimated installs its frame callback registry on the first real frame.
-  await new Promise(requestAnimationFrame);
+  await new Promise(globalThis.requestAnimationFrame);
   jest.useFakeTimers();
   await renderAsync(
     <Profiler id="stimulus" onRender={handleRender}>
