@@ -1,3 +1,4 @@
+import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
 
@@ -6,11 +7,32 @@ const EXTENSIONS = ['.web.js', '.web.jsx', '.web.ts', '.web.tsx', '.mjs', '.js',
 // React Native libraries publish JSX in .js files.
 const MODULE_TYPES = { '.js': 'jsx' };
 
-// Of the libraries, only Gesture Handler calls Reanimated hooks, and so needs the worklets plugin.
-const PRECOMPILED_PACKAGES = /node_modules\/(?!react-native-gesture-handler\/)/;
+/** Runs the worklets Babel plugin. Without it the build succeeds, but the stimulus never moves. */
+function compileWorklets() {
+  return {
+    name: 'evenside:worklets',
+    enforce: 'pre',
+    transform: {
+      filter: {
+        // Of the libraries, only Gesture Handler calls Reanimated hooks.
+        id: { include: /\.jsx?$/, exclude: /node_modules\/(?!react-native-gesture-handler\/)/ },
+        code: /reanimated|worklet/i,
+      },
+      async handler(source, filename) {
+        const { code, map } = await transformAsync(source, {
+          babelrc: false,
+          configFile: false,
+          filename,
+          parserOpts: { plugins: ['jsx'] },
+          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+          sourceMaps: true,
+        });
 
-// Without this plugin the build succeeds, but the stimulus never moves.
-const WORKLETS_PLUGIN = ['react-native-worklets/plugin', { omitNativeOnlyData: true }];
+        return { code, map };
+      },
+    },
+  };
+}
 
 /**
  * The Vite options that run React Native code in a browser, shared by the site and the preview.
@@ -20,7 +42,7 @@ const WORKLETS_PLUGIN = ['react-native-worklets/plugin', { omitNativeOnlyData: t
 export function createSharedConfig({ name, mode }) {
   return {
     cacheDir: fileURLToPath(new URL(`node_modules/.vite/${name}`, import.meta.url)),
-    plugins: [react({ exclude: PRECOMPILED_PACKAGES, babel: { plugins: [WORKLETS_PLUGIN] } })],
+    plugins: [compileWorklets(), react()],
     define: { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') },
     resolve: {
       alias: [
@@ -29,7 +51,10 @@ export function createSharedConfig({ name, mode }) {
       ],
       extensions: EXTENSIONS,
     },
-    optimizeDeps: { rolldownOptions: { moduleTypes: MODULE_TYPES, resolve: { extensions: EXTENSIONS } } },
+    // The development server pre-bundles libraries without the options above.
+    optimizeDeps: {
+      rolldownOptions: { moduleTypes: MODULE_TYPES, plugins: [compileWorklets()], resolve: { extensions: EXTENSIONS } },
+    },
     build: {
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,

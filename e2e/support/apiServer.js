@@ -7,10 +7,13 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
-const PYTHON_MODULE_ARGUMENTS = ['run', '--directory', SERVER_DIRECTORY, 'python', '-m'];
 const DEFAULT_DATABASE_URL = 'postgresql:///evenside';
 const STARTUP_TIMEOUT_MS = 90000;
 const POLL_INTERVAL_MS = 100;
+
+function runPython(pythonArguments, env) {
+  return promisify(execFile)('uv', ['run', 'python', ...pythonArguments], { cwd: SERVER_DIRECTORY, env });
+}
 
 async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');
@@ -57,6 +60,8 @@ async function waitUntilHealthy(url, child, getOutput) {
  *   `dispose()` kills it and drops the database.
  */
 export async function startApiServer(settings = {}) {
+  // The server is started without `uv run`, which could not forward a SIGKILL to it.
+  const { stdout: pythonPath } = await runPython(['-c', 'import sys; print(sys.executable, end="")']);
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const env = {
@@ -75,22 +80,21 @@ export async function startApiServer(settings = {}) {
   const getOutput = () => output;
 
   async function start() {
-    // Its own process group lets kill() reach the Python process below uv.
-    child = spawn('uv', [...PYTHON_MODULE_ARGUMENTS, 'dev'], { detached: true, env });
+    child = spawn(pythonPath, ['-m', 'dev'], { cwd: SERVER_DIRECTORY, env });
     [child.stdout, child.stderr].forEach((stream) => stream.on('data', (chunk) => (output += chunk)));
     await waitUntilHealthy(url, child, getOutput);
   }
 
   async function kill() {
     if (child.exitCode === null && child.signalCode === null) {
-      process.kill(-child.pid, 'SIGKILL');
+      child.kill('SIGKILL');
       await once(child, 'close');
     }
   }
 
   async function dispose() {
     await kill();
-    await promisify(execFile)('uv', [...PYTHON_MODULE_ARGUMENTS, 'dev.drop_database'], { env });
+    await runPython(['-m', 'dev.drop_database'], env);
   }
 
   try {

@@ -63,11 +63,16 @@ export function installAudioRecorder(context) {
 }
 
 /**
- * The beeps that have finished since the page loaded. `onsetMs` is on the audio clock, and `pageTimeMs` is the time
- * of output on the page's `performance.now()` clock. `frequencyHz` is rounded to 1 Hz and `peak` to 0.01.
- *
- * @returns {Promise<{ side: 'left' | 'right', onsetMs: number, pageTimeMs: number, frequencyHz: number, peak: number }[]>}
+ * @typedef {object} Beep
+ * @property {'left' | 'right'} side
+ * @property {number} onsetMs On the audio clock.
+ * @property {number} pageTimeMs The onset's time of output on the page's `performance.now()` clock.
+ * @property {number} durationMs
+ * @property {number} frequencyHz Rounded to 1 Hz.
+ * @property {number} peak Rounded to 0.01.
  */
+
+/** @returns {Promise<Beep[]>} The beeps that have finished since the page loaded. */
 export function getBeeps(page) {
   return page.evaluate(() => window.recordedBeeps);
 }

@@ -10,7 +10,7 @@ function createChannelDetector(side, onBeep) {
   let previousSample = 0;
 
   function finishBeep() {
-    const { crossingFrames, onsetFrame, peak } = beep;
+    const { crossingFrames, lastAudibleFrame, onsetFrame, peak } = beep;
     const periodCount = crossingFrames.length - 1;
     const frequencyHz = periodCount > 0 ? (periodCount * sampleRate) / (crossingFrames.at(-1) - crossingFrames[0]) : 0;
 
@@ -18,6 +18,7 @@ function createChannelDetector(side, onBeep) {
     onBeep({
       side,
       onsetMs: (onsetFrame / sampleRate) * 1000,
+      durationMs: ((lastAudibleFrame - onsetFrame) / sampleRate) * 1000,
       frequencyHz: Math.round(frequencyHz),
       peak: Math.round(peak * 100) / 100,
     });

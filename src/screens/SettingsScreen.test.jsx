@@ -80,6 +80,17 @@ describe('display name', () => {
     expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Praxis Süd');
   });
 
+  it('asks before Back discards a typed name', async () => {
+    await renderSettings();
+    await pressButton(/^Display name/);
+    await typeText('Display name', 'Praxis Süd');
+
+    await pressButton('Back');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Praxis Süd');
+  });
+
   it('refuses 101 characters without a request', async () => {
     const { fakeApi } = await renderSettings();
 

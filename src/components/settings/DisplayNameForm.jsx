@@ -7,6 +7,7 @@ import { RequestErrorNotice } from '@/components/account/RequestErrorNotice';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { DISPLAY_NAME_MAX_LENGTH, displayNameSchema } from '@/forms/accountSchemas';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useUpdateAccountMutation } from '@/store/api/accountApi';
 import { Spacing } from '@/theme/layout';
 import { showToast } from '@/toast/showToast';
@@ -14,11 +15,13 @@ import { showToast } from '@/toast/showToast';
 export function DisplayNameForm({ displayName, onClose }) {
   const { t } = useTranslation();
   const [updateAccount, { error, isLoading }] = useUpdateAccountMutation();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: { displayName: displayName ?? '' },
     mode: 'onChange',
     resolver: zodResolver(displayNameSchema),
   });
+
+  useDiscardConfirmation(formState.isDirty);
 
   const submitForm = handleSubmit(async (changes) => {
     const result = await updateAccount(changes);
