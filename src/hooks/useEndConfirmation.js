@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { cancelConfirmation, requestConfirmation } from '@/confirm/requestConfirmation';
@@ -8,31 +8,48 @@ import { cancelConfirmation, requestConfirmation } from '@/confirm/requestConfir
  * Makes every way out of a session screen (End, Back, Android's back button) stop the run and then ask.
  *
  * @param {object} options
- * @param {() => string} options.getMessage Returns the dialog's text. Called after the stop.
+ * @param {string} options.message The dialog's text. An open dialog follows its changes.
  * @param {() => void} [options.onEnd] Called after the confirmation, before the screen is removed.
  */
-export function useEndConfirmation({ session, getMessage, onEnd }) {
+export function useEndConfirmation({ session, message, onEnd }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [pendingAction, setPendingAction] = useState(null);
 
-  usePreventRemove(true, async ({ data }) => {
+  usePreventRemove(true, ({ data }) => {
     if (session.getSnapshot().isRunInProgress) {
       session.stop();
     }
 
-    const isConfirmed = await requestConfirmation({
-      title: t('session:end.title'),
-      message: getMessage(),
-      confirmLabel: t('session:end.confirm'),
-      isDestructive: true,
-    });
+    setPendingAction(data.action);
+  });
+
+  const handleAnswer = useEffectEvent((isConfirmed) => {
+    setPendingAction(null);
 
     if (isConfirmed) {
       onEnd?.();
-      navigation.dispatch(data.action);
+      navigation.dispatch(pendingAction);
     }
   });
 
-  // The server can close an online session while the dialog is open.
-  useEffect(() => cancelConfirmation, []);
+  useEffect(() => {
+    if (!pendingAction) {
+      return;
+    }
+
+    let isCurrentRequest = true;
+
+    requestConfirmation({
+      title: t('session:end.title'),
+      message,
+      confirmLabel: t('session:end.confirm'),
+      isDestructive: true,
+    }).then((isConfirmed) => isCurrentRequest && handleAnswer(isConfirmed));
+
+    return () => {
+      isCurrentRequest = false;
+      cancelConfirmation();
+    };
+  }, [message, pendingAction, t]);
 }

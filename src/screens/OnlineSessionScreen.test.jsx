@@ -173,6 +173,19 @@ describe('End session', () => {
     expect(session.end).not.toHaveBeenCalled();
   });
 
+  it('updates the open dialog when the Stop becomes unconfirmed, and still ends the session', async () => {
+    const { session, setSnapshot } = await renderOnlineSession({ snapshot: PLAYING });
+
+    await pressButton('End session');
+    expect(screen.getByText(/^It ends for your client too/)).toBeOnTheScreen();
+
+    await setSnapshot({ unconfirmedCommand: 'stop' });
+    expect(screen.queryByText(/^It ends for your client too/)).toBeNull();
+
+    await pressButton('End session');
+    expect(session.end).toHaveBeenCalledTimes(1);
+  });
+
   it('gives the advice for an unconfirmed Stop in the dialog and after leaving', async () => {
     await renderOnlineSession({ snapshot: { ...PLAYING, clientStatus: 'unstable' } });
 

@@ -39,7 +39,7 @@ it.each([
   [{ viewerAudioStatus: 'mono' }, 'hears mono sound'],
   [{ viewerAudioStatus: 'blocked' }, 'sound is blocked'],
   [{ isViewerInBackground: true }, 'in the background'],
-  [{ clientStatus: 'unstable' }, 'slow to answer'],
+  [{ clientStatus: 'unstable' }, 'connection is slow'],
   [{ clientStatus: 'disconnected' }, 'is disconnected'],
   [{ connectionStatus: 'reconnecting', clientStatus: 'disconnected' }, 'Your connection was lost'],
   [{ unconfirmedCommand: 'start' }, 'has not confirmed Start'],

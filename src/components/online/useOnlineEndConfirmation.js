@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { useEndConfirmation } from '@/hooks/useEndConfirmation';
+import { useSessionSnapshot } from '@/hooks/useSessionSnapshot';
 import { endOnlineSession } from '@/store/api/sessionApi';
 import { showToast } from '@/toast/showToast';
 
@@ -9,15 +10,13 @@ import { showToast } from '@/toast/showToast';
 export function useOnlineEndConfirmation(session, sessionId) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { clientStatus, isRunInProgress, unconfirmedCommand } = useSessionSnapshot(session);
+
+  const isStopInDoubt = isRunInProgress && (clientStatus !== 'connected' || unconfirmedCommand === 'stop');
 
   useEndConfirmation({
     session,
-    getMessage() {
-      const { clientStatus, isRunInProgress, unconfirmedCommand } = session.getSnapshot();
-      const isStopInDoubt = isRunInProgress && (clientStatus !== 'connected' || unconfirmedCommand === 'stop');
-
-      return isStopInDoubt ? t('online:messages.stopUnconfirmed') : t('online:endMessage');
-    },
+    message: isStopInDoubt ? t('online:messages.stopUnconfirmed') : t('online:endMessage'),
     onEnd() {
       if (session.getSnapshot().isRunInProgress) {
         showToast(t('online:messages.stopUnconfirmed'), 'danger');

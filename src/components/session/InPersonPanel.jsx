@@ -19,7 +19,7 @@ export function InPersonPanel({ session }) {
   const [isSoundCheckOpen, setIsSoundCheckOpen] = useState(false);
 
   useKeepAwake();
-  useEndConfirmation({ session, getMessage: () => t('session:end.message') });
+  useEndConfirmation({ session, message: t('session:end.message') });
 
   return (
     <SessionLayout session={session} status={getHeadphoneStatus(snapshot)} title={t('session:title')}>

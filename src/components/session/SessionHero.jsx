@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,6 +18,12 @@ export function SessionHero({ session, title, status, actionChip, hasCounters = 
   const navigation = useNavigation();
   const { isRunInProgress, settings } = useSessionSnapshot(session);
   const { isCompact, isHeroNarrow, ringSize } = useSessionLayout();
+  const [settingsBeforeRun, setSettingsBeforeRun] = useState(settings);
+
+  // The preset chip grows when a setting is adjusted. During a run it must not wrap and move the controls.
+  if (!isRunInProgress && settingsBeforeRun !== settings) {
+    setSettingsBeforeRun(settings);
+  }
 
   const leaveScreen = () => navigation.goBack();
   const endButton = (
@@ -38,7 +45,7 @@ export function SessionHero({ session, title, status, actionChip, hasCounters = 
         {/* A run disables these chips. On the smallest screens the message line needs their room. */}
         <View style={[styles.chips, isHeroNarrow && isRunInProgress && styles.hidden]}>
           {actionChip}
-          <PresetPicker isDisabled={isRunInProgress} settings={settings} onSelect={session.updateSettings} />
+          <PresetPicker isDisabled={isRunInProgress} settings={settingsBeforeRun} onSelect={session.updateSettings} />
         </View>
       </View>
     </Header>
@@ -56,6 +63,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   chipRow: { padding: Spacing.sm, paddingBottom: Spacing.md },
-  compactChipRow: { paddingBottom: Spacing.xs, paddingHorizontal: Spacing.xs },
+  compactChipRow: { paddingBottom: 6, paddingHorizontal: Spacing.sm },
   hidden: { display: 'none' },
 });
