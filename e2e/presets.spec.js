@@ -64,6 +64,7 @@ test('a label that differs only in case is a duplicate', async ({ openApp }) => 
 test('a swipe and a confirmation delete a preset', async ({ openApp }) => {
   const page = await openApp({ reducedMotion: 'reduce' });
   const row = page.getByRole('button', { name: /^AB/ });
+  const dialog = page.getByRole('dialog', { name: 'Delete “AB”?' });
 
   await openNewPreset(page);
   await savePreset(page, 'AB');
@@ -75,8 +76,9 @@ test('a swipe and a confirmation delete a preset', async ({ openApp }) => {
   });
   await expectNoAxeViolations(page);
   await clickButton(page, 'Delete');
+  await expect(dialog).toBeVisible();
   await expectNoAxeViolations(page);
-  await clickButton(page.getByRole('dialog', { name: 'Delete “AB”?' }), 'Delete');
+  await clickButton(dialog, 'Delete');
 
   await expect(page.getByText('No presets yet — save one from a session.')).toBeVisible();
 });

@@ -20,7 +20,7 @@ export function EmptyState({ icon, title, message, children }) {
           </Text>
         )}
       </View>
-      {!!children && <View style={styles.group}>{children}</View>}
+      {!!children && <View style={[styles.group, styles.actions]}>{children}</View>}
     </View>
   );
 }
@@ -37,4 +37,5 @@ const styles = StyleSheet.create({
     width: '100%',
   },
   group: { gap: Spacing.sm, maxWidth: '100%' },
+  actions: { marginTop: Spacing.sm },
 });

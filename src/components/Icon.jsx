@@ -1,11 +1,12 @@
 import { useTheme } from '@rneui/themed';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useLanguage } from '@/i18n/useLanguage';
 
 /** A decorative icon. `path` comes from `@mdi/js`, `color` is a token name, and `isDirectional` mirrors it in Arabic. */
-export function Icon({ path, size = 24, color = 'text', isDirectional }) {
+export const Icon = memo(function Icon({ path, size = 24, color = 'text', isDirectional }) {
   const { theme } = useTheme();
   const { direction } = useLanguage();
 
@@ -16,6 +17,6 @@ export function Icon({ path, size = 24, color = 'text', isDirectional }) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -43,6 +43,7 @@ const useStyles = makeStyles((theme) => ({
     borderTopEndRadius: Radius.hero,
     borderTopStartRadius: Radius.hero,
     flexShrink: 1,
+    maxHeight: '95%',
     maxWidth: FORM_MAX_WIDTH,
     width: '100%',
   },

@@ -58,6 +58,7 @@ export function Slider({ label, min, max, value, onChange }) {
       <View aria-hidden>
         {/* In a browser, `inverted` mirrors only the pointer position and `dir` mirrors the drawing. */}
         <NativeSlider
+          key={direction}
           dir={direction}
           inverted={direction === 'rtl'}
           maximumTrackTintColor={theme.colors.primaryTint}

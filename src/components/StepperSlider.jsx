@@ -20,7 +20,7 @@ export function StepperSlider({ label, hint, min, max, value, onChange }) {
             </Text>
           )}
         </View>
-        <Text isTabular color="primary" variant="subheading">
+        <Text color="primary" variant="subheading">
           {value}
         </Text>
       </View>

@@ -14,7 +14,3 @@ export function formatDuration(durationMs) {
 export function formatDate(date, language) {
   return new Date(date).toLocaleDateString(language, { day: 'numeric', month: 'long', year: 'numeric' });
 }
-
-export function formatNumber(value, language) {
-  return value.toLocaleString(language);
-}

@@ -1,5 +1,5 @@
 import { mdiTrashCanOutline } from '@mdi/js';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
@@ -9,9 +9,10 @@ import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { PresetFields } from '@/components/presets/PresetFields';
 import { useDeletePreset } from '@/components/presets/useDeletePreset';
-import { useEditorExit } from '@/components/presets/useEditorExit';
 import { usePresetForm } from '@/components/presets/usePresetForm';
 import { Screen } from '@/components/Screen';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { ROUTES } from '@/navigation/routes';
 import { selectPreset } from '@/store/presetsSlice';
 
 /** Takes the param `presetId` to edit a preset, or `settings` to create one. */
@@ -24,7 +25,14 @@ export function PresetEditorScreen({ navigation, route }) {
   const form = usePresetForm({ initialValues: preset ?? route.params.settings, onSaved: () => setIsFinished(true) });
   const deletePreset = useDeletePreset();
 
-  useEditorExit({ isDirty: form.isDirty, isFinished });
+  useDiscardConfirmation(form.isDirty && !isFinished);
+
+  useEffect(() => {
+    if (isFinished) {
+      // Above a session, popTo replaces the editor with the list, so that Back returns to the session.
+      navigation.popTo(ROUTES.PRESETS);
+    }
+  }, [isFinished, navigation]);
 
   const handleDelete = async () => setIsFinished(await deletePreset(preset));
 

@@ -1,4 +1,5 @@
 import { mdiBookmarkOutline, mdiClose, mdiMagnify } from '@mdi/js';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -19,6 +20,12 @@ export function PresetList({ emptyAction, unreadableAction, renderRow }) {
   const presets = useSelector(selectPresets);
   const status = useSelector(selectPresetsStatus);
   const { query, results, setQuery } = usePresetSearch(presets);
+  const listRef = useRef(null);
+
+  const changeQuery = (text) => {
+    setQuery(text);
+    listRef.current.scrollToOffset({ animated: false, offset: 0 });
+  };
 
   if (status === 'loading') {
     return <Spinner style={styles.fill} />;
@@ -49,7 +56,7 @@ export function PresetList({ emptyAction, unreadableAction, renderRow }) {
               icon={mdiClose}
               label={t('presets:clearSearch')}
               size={20}
-              onPress={() => setQuery('')}
+              onPress={() => changeQuery('')}
             />
           )
         }
@@ -61,9 +68,9 @@ export function PresetList({ emptyAction, unreadableAction, renderRow }) {
         label={t('presets:search')}
         placeholder={t('presets:search')}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={changeQuery}
       />
-      <PresetResults presets={results} renderRow={renderRow} />
+      <PresetResults listRef={listRef} presets={results} renderRow={renderRow} />
     </>
   );
 }

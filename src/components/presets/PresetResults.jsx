@@ -10,8 +10,11 @@ import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Radius, Spacing } from '@/theme/layout';
 
+// Keys are indexes, so that a search updates the mounted rows instead of mounting new ones.
+const getRowKey = (_preset, index) => String(index);
+
 /** A virtualized list whose rows together form one card. */
-export const PresetResults = memo(function PresetResults({ presets, renderRow }) {
+export const PresetResults = memo(function PresetResults({ listRef, presets, renderRow }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasResults = presets.length > 0;
@@ -35,15 +38,17 @@ export const PresetResults = memo(function PresetResults({ presets, renderRow })
 
   return (
     <FlatList
+      ref={listRef}
       ListEmptyComponent={
         <EmptyState icon={mdiMagnify} message={t('presets:noResults.message')} title={t('presets:noResults.title')} />
       }
       ListFooterComponent={hasResults ? footer : null}
       data={presets}
+      keyExtractor={getRowKey}
       keyboardShouldPersistTaps="handled"
       renderItem={renderItem}
       style={styles.list}
-      windowSize={5}
+      windowSize={3}
     />
   );
 });

@@ -1,4 +1,4 @@
-import { mdiDatabaseAlertOutline } from '@mdi/js';
+import { mdiAlertCircleOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -12,7 +12,7 @@ export function PresetStorageError({ isUnreadable, unreadableAction }) {
 
   return (
     <EmptyState
-      icon={mdiDatabaseAlertOutline}
+      icon={mdiAlertCircleOutline}
       message={isUnreadable ? t('presets:storage.unreadable') : t('presets:storage.readFailed')}
       title={t('presets:storage.title')}
     >
