@@ -10,7 +10,7 @@ export function useLocalSession() {
   const { t } = useTranslation();
   const adapters = useAdapters();
   // Read once, so that a language change does not replace the session.
-  const [labels] = useState(() => ({ title: t('session:lockScreenTitle'), stop: t('session:run.stop') }));
+  const [labels] = useState(() => ({ title: t('session:lockScreenTitle') }));
 
   return useDisposable(useCallback(() => createLocalSession({ adapters, labels }), [adapters, labels]));
 }
