@@ -2,7 +2,7 @@ import { getBeeps } from '../support/audioRecorder';
 import { expectSilenceAfterRoundTrips, getAudioTimeMs } from './support/audioAssertions';
 import { expect, test } from './support/fixtures';
 import { getSocketMessages } from './support/socketRecorder';
-import { getButton, getHeading, resumeSet } from './support/steps';
+import { getButton, getHeading, resumeSet, setVisibilityState } from './support/steps';
 
 /** Presses the client's Pause, and returns the audio time from which the viewer must be silent. */
 async function pauseAsClient(client) {
@@ -46,4 +46,20 @@ test('stays paused when a settings change arrives after the client paused', asyn
 
   await resumeSet(devices);
   expect((await getBeeps(client)).at(-1).frequencyHz).toBe(220);
+});
+
+test('offers Resume only after a hidden viewer is visible again', async ({ startPlayingSession }) => {
+  const devices = await startPlayingSession();
+  const { panel, client } = devices;
+
+  await setVisibilityState(client, 'hidden');
+  await expect(panel.message).toContainText('Paused: your client left the Evenside screen.');
+  await expect(panel.resumeButton).toBeHidden();
+
+  const pausedAtMs = await getAudioTimeMs(client);
+
+  await setVisibilityState(client, 'visible');
+
+  await expectSilenceAfterRoundTrips(devices, pausedAtMs);
+  await resumeSet(devices);
 });

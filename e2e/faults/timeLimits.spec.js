@@ -25,7 +25,7 @@ test("ends for both sides when the session's lifetime runs out mid-set", async (
   startPlayingSession,
   startServer,
 }) => {
-  const server = await startServer({ ONLINE_SESSION_LIFETIME_SECONDS: 15 });
+  const server = await startServer({ ONLINE_SESSION_LIFETIME_SECONDS: 20 });
   const { therapist, client } = await startPlayingSession({ apiUrl: server.url });
 
   await expect(therapist.getByText('This session reaches its 12-hour limit in 1 minute.')).toBeVisible();

@@ -1,6 +1,7 @@
 import { getBeeps, waitForBeeps } from '../support/audioRecorder';
 import { expectSilenceAfterRoundTrips, getAudioTimeMs } from './support/audioAssertions';
 import { expect, test } from './support/fixtures';
+import { getSocketMessages } from './support/socketRecorder';
 import { connectDevices, startSet } from './support/steps';
 
 const DELAYS_MS = [300, 150, 450, 225, 375, 450, 150];
@@ -28,6 +29,7 @@ test('plays 48 alternating beeps a set with 300 ± 150 ms of delay and speed cha
   await expect(panel.message).toHaveText('Auto Set finished.', { timeout: 30000 });
   await expectSilenceAfterRoundTrips(devices, await getAudioTimeMs(client));
   await expect(panel.setCount).toHaveText('2');
+  expect(getSocketMessages(client, 'sent', 'heartbeat').at(-1).setCount).toBe(2);
 
   const beeps = await getBeeps(client);
 

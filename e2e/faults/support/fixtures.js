@@ -6,7 +6,7 @@ import { recordSocketMessages } from './socketRecorder';
 import { connectDevices, getButton, startSet } from './steps';
 
 // Makes `waitForRoundTrip` quick. Unlike a shortened timeout, it cannot expire on a loaded machine.
-const HEARTBEAT_INTERVAL_MS = 300;
+export const HEARTBEAT_INTERVAL_MS = 300;
 
 export const test = baseTest.extend({
   /**
