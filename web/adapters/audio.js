@@ -7,8 +7,9 @@ export const audio = {
     source.onended = listener;
   },
 
+  // The run clock averages the steps of `currentTime`, so it is already half a buffer behind.
   // Older Safari versions have no `outputLatency`.
-  getOutputLatencyMs: (context) => (context.baseLatency + (context.outputLatency ?? 0)) * 1000,
+  getOutputLatencyMs: (context) => (context.baseLatency / 2 + (context.outputLatency ?? 0)) * 1000,
 };
 
 // A browser exposes neither the output device's type nor its changes.
