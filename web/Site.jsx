@@ -1,14 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ConfirmDialogHost } from '@/confirm/ConfirmDialogHost';
 import { ErrorBoundary } from '@/errors/ErrorBoundary';
-import { LanguageRoot } from '@/i18n/LanguageRoot';
 import { useLanguage } from '@/i18n/useLanguage';
-import { AdaptersContext } from '@/services/AdaptersContext';
-import { AppThemeProvider } from '@/theme/AppThemeProvider';
-import { ToastHost } from '@/toast/ToastHost';
+import { UiProviders } from '@/UiProviders';
+
+import { SvgIconSet } from './components/SvgIconSet';
 
 export function Site({ adapters, titleKey, children }) {
   const { t } = useTranslation();
@@ -21,16 +18,8 @@ export function Site({ adapters, titleKey, children }) {
   }, [language, title]);
 
   return (
-    <AdaptersContext value={adapters}>
-      <SafeAreaProvider>
-        <AppThemeProvider>
-          <LanguageRoot>
-            <ErrorBoundary>{children}</ErrorBoundary>
-            <ToastHost />
-            <ConfirmDialogHost />
-          </LanguageRoot>
-        </AppThemeProvider>
-      </SafeAreaProvider>
-    </AdaptersContext>
+    <UiProviders adapters={adapters} iconSet={SvgIconSet}>
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </UiProviders>
   );
 }

@@ -32,7 +32,7 @@ export function Button({
       {...props}
     >
       {isLoading && <Spinner aria-hidden color={color} size="small" />}
-      {!isLoading && !!icon && <Icon color={color} path={icon} size={18} />}
+      {!isLoading && !!icon && <Icon color={color} name={icon} size={18} />}
       <Text isCentered color={color} style={[styles.title, isCompact && styles.compactTitle]} variant="label">
         {title}
       </Text>

@@ -1,8 +1,8 @@
-import { mdiMenuDown } from '@mdi/js';
 import { useTheme } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
 
 import { STATUS_COLORS } from '@/theme/colors';
+import { IconName } from '@/theme/icons';
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
 
 import { Icon } from './Icon';
@@ -18,13 +18,13 @@ export function Chip({ icon, label, variant = 'info', hasMenu, style, ...props }
   return (
     <Container style={[styles.container, props.onPress && styles.touchTarget, style]} {...props}>
       <View style={[styles.pill, { backgroundColor: theme.colors[background] }]}>
-        {!!icon && <Icon color={foreground} path={icon} size={15} />}
+        {!!icon && <Icon color={foreground} name={icon} size={15} />}
         <Text color={foreground} style={styles.label} variant="captionStrong">
           {label}
         </Text>
         {hasMenu && (
           <View style={styles.caret}>
-            <Icon color={foreground} path={mdiMenuDown} size={20} />
+            <Icon color={foreground} name={IconName.menuDown} size={20} />
           </View>
         )}
       </View>

@@ -1,10 +1,10 @@
-import { mdiChevronLeft } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconName } from '@/theme/icons';
 import { CONTROL_HEIGHT, Radius, Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
 
 import { IconButton } from './IconButton';
@@ -29,7 +29,7 @@ export function Header({ title, action, style, children, onBack }) {
               <IconButton
                 isDirectional
                 color="onHeader"
-                icon={mdiChevronLeft}
+                icon={IconName.chevronLeft}
                 label={t('common:back')}
                 size={30}
                 onPress={onBack}

@@ -10,7 +10,7 @@ export function IconButton({ icon, label, color = 'primary', size, isTinted, isD
 
   return (
     <Touchable aria-label={label} style={[styles.button, isTinted && styles.tinted, style]} {...props}>
-      <Icon color={color} isDirectional={isDirectional} path={icon} size={size} />
+      <Icon color={color} isDirectional={isDirectional} name={icon} size={size} />
     </Touchable>
   );
 }

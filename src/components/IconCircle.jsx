@@ -11,7 +11,7 @@ export function IconCircle({ icon, size = 44, children }) {
 
   return (
     <View aria-hidden style={[styles.circle, { height: size, width: size }]}>
-      {children ?? <Icon color="primary" path={icon} size={size / 2} />}
+      {children ?? <Icon color="primary" name={icon} size={size / 2} />}
     </View>
   );
 }

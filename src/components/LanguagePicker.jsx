@@ -1,8 +1,8 @@
-import { mdiCheckCircle, mdiTranslate } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getLanguage, LANGUAGES } from '@/i18n/languages';
+import { IconName } from '@/theme/icons';
 
 import { Card } from './Card';
 import { Chip } from './Chip';
@@ -25,7 +25,7 @@ export function LanguagePicker({ value, variant = 'onHeader', onChange }) {
     <>
       {variant === 'row' ? (
         <ListRow
-          icon={mdiTranslate}
+          icon={IconName.translate}
           subtitle={currentName}
           title={t('common:language')}
           onPress={() => setIsOpen(true)}
@@ -34,7 +34,7 @@ export function LanguagePicker({ value, variant = 'onHeader', onChange }) {
         <Chip
           hasMenu
           aria-label={t('common:currentLanguage', { name: currentName })}
-          icon={mdiTranslate}
+          icon={IconName.translate}
           label={currentName}
           variant={variant}
           onPress={() => setIsOpen(true)}
@@ -49,7 +49,7 @@ export function LanguagePicker({ value, variant = 'onHeader', onChange }) {
               aria-checked={code === value}
               role="radio"
               title={name}
-              trailing={code === value && <Icon color="primary" path={mdiCheckCircle} />}
+              trailing={code === value && <Icon color="primary" name={IconName.checkCircle} />}
               onPress={() => selectLanguage(code)}
             />
           ))}

@@ -1,6 +1,6 @@
-import { mdiChevronRight } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 
+import { IconName } from '@/theme/icons';
 import { Radius, Spacing } from '@/theme/layout';
 
 import { Icon } from './Icon';
@@ -14,7 +14,7 @@ export function ListRow({ icon, leading, title, subtitle, trailing, isDestructiv
 
   return (
     <Container style={[styles.row, style]} {...props}>
-      {icon ? <Icon color={isDestructive ? 'danger' : 'primary'} path={icon} /> : leading}
+      {icon ? <Icon color={isDestructive ? 'danger' : 'primary'} name={icon} /> : leading}
       <View style={styles.labels}>
         <Text color={isDestructive ? 'danger' : 'text'} variant="label">
           {title}
@@ -25,7 +25,7 @@ export function ListRow({ icon, leading, title, subtitle, trailing, isDestructiv
           </Text>
         )}
       </View>
-      {hasChevron ? <Icon isDirectional color="textSecondary" path={mdiChevronRight} size={22} /> : trailing}
+      {hasChevron ? <Icon isDirectional color="textSecondary" name={IconName.chevronRight} size={22} /> : trailing}
     </Container>
   );
 }

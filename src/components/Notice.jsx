@@ -1,19 +1,19 @@
-import { mdiAlertCircleOutline, mdiAlertOutline, mdiCheckCircle, mdiInformationOutline } from '@mdi/js';
 import { useTheme } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { STATUS_COLORS } from '@/theme/colors';
+import { IconName } from '@/theme/icons';
 import { Radius, Spacing } from '@/theme/layout';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const DEFAULT_ICONS = {
-  danger: mdiAlertCircleOutline,
-  info: mdiInformationOutline,
-  success: mdiCheckCircle,
-  warning: mdiAlertOutline,
+  danger: IconName.alertCircleOutline,
+  info: IconName.informationOutline,
+  success: IconName.checkCircle,
+  warning: IconName.alertOutline,
 };
 
 /** An inline message, with `children` such as a Retry button below it. */
@@ -33,7 +33,7 @@ export function Notice({
   return (
     <View style={[styles.notice, { backgroundColor: theme.colors[background] }, style]}>
       <View style={styles.row}>
-        <Icon color={foreground} path={icon} size={22} />
+        <Icon color={foreground} name={icon} size={22} />
         <Text color={foreground} role={isAnnounced ? 'alert' : undefined} style={styles.message} variant="caption">
           {message}
         </Text>

@@ -1,5 +1,6 @@
-import { mdiWifiOff } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
+
+import { IconName } from '@/theme/icons';
 
 import { Notice } from './Notice';
 
@@ -7,5 +8,5 @@ import { Notice } from './Notice';
 export function OfflineBanner({ message, style }) {
   const { t } = useTranslation();
 
-  return <Notice icon={mdiWifiOff} message={message ?? t('common:offline')} style={style} variant="warning" />;
+  return <Notice icon={IconName.wifiOff} message={message ?? t('common:offline')} style={style} variant="warning" />;
 }

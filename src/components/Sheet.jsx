@@ -1,9 +1,9 @@
-import { mdiClose } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconName } from '@/theme/icons';
 import { FORM_MAX_WIDTH, Radius, Spacing } from '@/theme/layout';
 
 import { IconButton } from './IconButton';
@@ -23,7 +23,7 @@ export function Sheet({ title, isVisible, isScrollable = true, children, onClose
           <Text role="heading" style={styles.title} variant="subheading">
             {title}
           </Text>
-          <IconButton color="textSecondary" icon={mdiClose} label={t('common:close')} onPress={onClose} />
+          <IconButton color="textSecondary" icon={IconName.close} label={t('common:close')} onPress={onClose} />
         </View>
         {isScrollable ? (
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">

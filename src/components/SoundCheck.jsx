@@ -1,10 +1,10 @@
-import { mdiEarHearing } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useLanguage } from '@/i18n/useLanguage';
+import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 const SIDE_KEYS = { left: 'client:soundCheck.left', right: 'client:soundCheck.right' };
@@ -23,7 +23,7 @@ export function SoundCheck({ onPlay }) {
     >
       {Object.entries(SIDE_KEYS).map(([side, labelKey]) => (
         <View key={side} style={styles.side}>
-          <Button icon={mdiEarHearing} title={t(labelKey)} variant="outline" onPress={() => onPlay(side)} />
+          <Button icon={IconName.earHearing} title={t(labelKey)} variant="outline" onPress={() => onPlay(side)} />
         </View>
       ))}
     </View>

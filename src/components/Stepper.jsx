@@ -1,7 +1,7 @@
-import { mdiMinus, mdiPlus } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 import { IconButton } from './IconButton';
@@ -14,7 +14,7 @@ export function Stepper({ label, min, max, value, children, onChange }) {
     <View style={styles.row}>
       <IconButton
         isTinted
-        icon={mdiMinus}
+        icon={IconName.minus}
         isDisabled={value <= min}
         label={t('common:decrease', { label })}
         onPress={() => onChange(value - 1)}
@@ -22,7 +22,7 @@ export function Stepper({ label, min, max, value, children, onChange }) {
       {children}
       <IconButton
         isTinted
-        icon={mdiPlus}
+        icon={IconName.plus}
         isDisabled={value >= max}
         label={t('common:increase', { label })}
         onPress={() => onChange(value + 1)}

@@ -1,29 +1,23 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { initAppI18n } from '@/i18n/initAppI18n';
-import { AppThemeProvider } from '@/theme/AppThemeProvider';
-
+import { renderWithProviders } from '../../test/renderWithProviders';
 import { StepperSlider } from './StepperSlider';
 
-function renderSlider(value) {
+async function renderSlider(value) {
   const onChange = jest.fn();
 
-  render(<StepperSlider label="Speed" max={15} min={1} value={value} onChange={onChange} />, {
-    wrapper: AppThemeProvider,
-  });
+  await renderWithProviders(<StepperSlider label="Speed" max={15} min={1} value={value} onChange={onChange} />);
 
   return { onChange, slider: screen.getByRole('adjustable', { name: 'Speed' }) };
 }
-
-beforeAll(initAppI18n);
 
 it.each([
   ['increment', 8, [[9]]],
   ['decrement', 8, [[7]]],
   ['increment', 15, []],
   ['decrement', 1, []],
-])('handles a screen reader’s %s at %d', (actionName, value, expectedCalls) => {
-  const { onChange, slider } = renderSlider(value);
+])('handles a screen reader’s %s at %d', async (actionName, value, expectedCalls) => {
+  const { onChange, slider } = await renderSlider(value);
 
   fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } });
 
@@ -33,16 +27,16 @@ it.each([
 it.each([
   ['ArrowRight', 9],
   ['ArrowDown', 7],
-])('handles the %s key', (key, expected) => {
-  const { onChange, slider } = renderSlider(8);
+])('handles the %s key', async (key, expected) => {
+  const { onChange, slider } = await renderSlider(8);
 
   fireEvent(slider, 'keyDown', { nativeEvent: { key }, preventDefault() {} });
 
   expect(onChange).toHaveBeenCalledWith(expected);
 });
 
-it('disables only + at the maximum', () => {
-  renderSlider(15);
+it('disables only + at the maximum', async () => {
+  await renderSlider(15);
 
   expect(screen.getByRole('button', { name: 'Increase Speed' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Decrease Speed' })).toBeEnabled();

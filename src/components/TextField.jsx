@@ -48,7 +48,7 @@ export function TextField({
       <DirectionView direction={direction} style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
         {!!icon && (
           <View style={styles.icon}>
-            <Icon color="textSecondary" path={icon} size={22} />
+            <Icon color="textSecondary" name={icon} size={22} />
           </View>
         )}
         <TextInput

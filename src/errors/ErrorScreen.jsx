@@ -1,10 +1,10 @@
-import { mdiAlertCircleOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
+import { IconName } from '@/theme/icons';
 
 export function ErrorScreen({ onRetry }) {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function ErrorScreen({ onRetry }) {
   return (
     <Screen header={<Header title={t('common:appName')} />}>
       <EmptyState
-        icon={mdiAlertCircleOutline}
+        icon={IconName.alertCircleOutline}
         message={t('errors:boundary.message')}
         title={t('errors:boundary.title')}
       >

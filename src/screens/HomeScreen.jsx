@@ -1,4 +1,3 @@
-import { mdiBookmarkOutline, mdiCogOutline, mdiHeadphones } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -15,6 +14,7 @@ import { useOpenSession } from '@/hooks/useOpenSession';
 import { usePaywallAfterSignIn } from '@/hooks/usePaywallAfterSignIn';
 import { ROUTES } from '@/navigation/routes';
 import { selectPresetCount } from '@/store/presetsSlice';
+import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 export function HomeScreen({ navigation }) {
@@ -32,7 +32,7 @@ export function HomeScreen({ navigation }) {
       <View style={styles.cards}>
         <SessionModeCard
           description={t('account:home.inPersonDescription')}
-          icon={mdiHeadphones}
+          icon={IconName.headphones}
           title={t('account:home.inPerson')}
           onPress={() => openSession(ROUTES.IN_PERSON_SESSION)}
         />
@@ -43,13 +43,13 @@ export function HomeScreen({ navigation }) {
           description={
             presetCount > 0 ? t('account:home.presetCount', { count: presetCount }) : t('account:home.presetsEmpty')
           }
-          icon={mdiBookmarkOutline}
+          icon={IconName.bookmarkOutline}
           title={t('account:home.presets')}
           onPress={() => navigation.navigate(ROUTES.PRESETS)}
         />
         <ShortcutCard
           description={t('account:home.settingsDescription')}
-          icon={mdiCogOutline}
+          icon={IconName.cogOutline}
           title={t('account:settings.title')}
           onPress={() => navigation.navigate(ROUTES.SETTINGS)}
         />

@@ -1,5 +1,4 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { mdiHeadphones, mdiLinkVariant } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import { Screen } from '@/components/Screen';
 import { joinSchema } from '@/forms/joinSchema';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useAdapters } from '@/services/AdaptersContext';
+import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 import { parseJoinCode } from '@/utils/joinLink';
 
@@ -90,14 +90,14 @@ export function JoinScreen({
         />
       ) : (
         <Button
-          icon={mdiLinkVariant}
+          icon={IconName.linkVariant}
           isDisabled={isJoining}
           title={t('client:join.pasteLink')}
           variant="outline"
           onPress={pasteLink}
         />
       )}
-      <Notice icon={mdiHeadphones} message={t('client:join.headphonesAdvice')} />
+      <Notice icon={IconName.headphones} message={t('client:join.headphonesAdvice')} />
       {footer}
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { mdiTrashCanOutline } from '@mdi/js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
@@ -14,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { ROUTES } from '@/navigation/routes';
 import { selectPreset } from '@/store/presetsSlice';
+import { IconName } from '@/theme/icons';
 
 /** Takes the param `presetId` to edit a preset, or `settings` to create one. */
 export function PresetEditorScreen({ navigation, route }) {
@@ -55,7 +55,7 @@ export function PresetEditorScreen({ navigation, route }) {
             preset && (
               <IconButton
                 color="onHeader"
-                icon={mdiTrashCanOutline}
+                icon={IconName.trashCanOutline}
                 label={t('presets:delete.button')}
                 onPress={handleDelete}
               />

@@ -1,4 +1,3 @@
-import { mdiPlus } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -10,6 +9,7 @@ import { SwipeablePresetRow } from '@/components/presets/SwipeablePresetRow';
 import { Screen } from '@/components/Screen';
 import { ROUTES } from '@/navigation/routes';
 import { DEFAULT_SETTINGS } from '@/stimulation/settings';
+import { IconName } from '@/theme/icons';
 
 const renderRow = (preset) => <SwipeablePresetRow preset={preset} />;
 
@@ -22,7 +22,9 @@ export function PresetsScreen({ navigation }) {
     <Screen
       header={
         <Header
-          action={<IconButton color="onHeader" icon={mdiPlus} label={t('presets:add')} size={28} onPress={addPreset} />}
+          action={
+            <IconButton color="onHeader" icon={IconName.plus} label={t('presets:add')} size={28} onPress={addPreset} />
+          }
           title={t('presets:title')}
           onBack={navigation.goBack}
         />
@@ -31,7 +33,7 @@ export function PresetsScreen({ navigation }) {
     >
       <PresetList
         emptyAction={
-          <Button icon={mdiPlus} title={t('presets:editor.newTitle')} variant="outline" onPress={addPreset} />
+          <Button icon={IconName.plus} title={t('presets:editor.newTitle')} variant="outline" onPress={addPreset} />
         }
         renderRow={renderRow}
         unreadableAction={<NewPresetListButton />}

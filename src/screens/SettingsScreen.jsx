@@ -1,4 +1,3 @@
-import { mdiEmailOutline, mdiFileDocumentOutline, mdiLockOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -16,6 +15,7 @@ import { SubscriptionSection } from '@/components/subscription/SubscriptionSecti
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOpenLegalPage } from '@/hooks/useOpenLegalPage';
 import { selectAccount } from '@/store/accountSlice';
+import { IconName } from '@/theme/icons';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function SettingsScreen({ navigation }) {
       {isOffline && <OfflineBanner message={t('account:settings.offline')} />}
       <SettingsSection title={t('account:settings.account')}>
         <Card isList>
-          <ListRow icon={mdiEmailOutline} subtitle={account?.email} title={t('account:welcome.email')} />
+          <ListRow icon={IconName.emailOutline} subtitle={account?.email} title={t('account:welcome.email')} />
           <DisplayNameRow displayName={account?.displayName} isDisabled={isOffline} />
           <AppLanguagePicker variant="row" />
         </Card>
@@ -41,12 +41,12 @@ export function SettingsScreen({ navigation }) {
         <ProfessionalUseNotice />
         <Card isList>
           <ListRow
-            icon={mdiLockOutline}
+            icon={IconName.lockOutline}
             title={t('account:settings.privacy')}
             onPress={() => openLegalPage('privacy')}
           />
           <ListRow
-            icon={mdiFileDocumentOutline}
+            icon={IconName.fileDocumentOutline}
             title={t('account:settings.terms')}
             onPress={() => openLegalPage('terms')}
           />

@@ -1,7 +1,7 @@
-import { mdiFullscreen, mdiFullscreenExit } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
+import { IconName } from '@/theme/icons';
 
 export function FullScreenButton({ isFullScreen, onPress }) {
   const { t } = useTranslation();
@@ -10,7 +10,7 @@ export function FullScreenButton({ isFullScreen, onPress }) {
     <IconButton
       aria-keyshortcuts="F"
       color="text"
-      icon={isFullScreen ? mdiFullscreenExit : mdiFullscreen}
+      icon={isFullScreen ? IconName.fullscreenExit : IconName.fullscreen}
       label={isFullScreen ? t('site:fullScreen.exit') : t('site:fullScreen.enter')}
       size={28}
       onPress={onPress}

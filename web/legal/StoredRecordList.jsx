@@ -1,10 +1,10 @@
-import { mdiClockOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
+import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 import { STORED_RECORDS } from './legalContent';
@@ -20,7 +20,7 @@ export function StoredRecordList() {
             {t(titleKey)}
           </Text>
           <Text color="textSecondary">{t(textKey)}</Text>
-          <Chip icon={mdiClockOutline} label={t(retentionKey)} style={styles.retention} />
+          <Chip icon={IconName.clockOutline} label={t(retentionKey)} style={styles.retention} />
         </Card>
       ))}
     </View>

@@ -1,10 +1,10 @@
-import { mdiShieldAccountOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
+import { IconName } from '@/theme/icons';
 
 export function ProfessionalUseNotice() {
   const { t } = useTranslation();
 
-  return <Notice icon={mdiShieldAccountOutline} message={t('common:professionalUseNotice')} />;
+  return <Notice icon={IconName.shieldAccountOutline} message={t('common:professionalUseNotice')} />;
 }

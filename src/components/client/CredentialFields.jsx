@@ -1,10 +1,10 @@
-import { mdiEyeOffOutline, mdiEyeOutline } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/FormTextField';
 import { IconButton } from '@/components/IconButton';
+import { IconName } from '@/theme/icons';
 import { getFontStyle } from '@/theme/typography';
 import { parseJoinCode } from '@/utils/joinLink';
 
@@ -56,7 +56,7 @@ export function CredentialFields({ form, onJoinCode, onSubmit, onUsernameChange 
         action={
           <IconButton
             color="textSecondary"
-            icon={isPasswordVisible ? mdiEyeOffOutline : mdiEyeOutline}
+            icon={isPasswordVisible ? IconName.eyeOffOutline : IconName.eyeOutline}
             label={isPasswordVisible ? t('client:join.hidePassword') : t('client:join.showPassword')}
             onPress={() => setIsPasswordVisible(!isPasswordVisible)}
           />

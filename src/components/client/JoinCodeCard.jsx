@@ -1,4 +1,3 @@
-import { mdiLinkVariant } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconCircle } from '@/components/IconCircle';
 import { Text } from '@/components/Text';
+import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 export function JoinCodeCard({ joinCode }) {
@@ -14,7 +14,7 @@ export function JoinCodeCard({ joinCode }) {
 
   return (
     <Card style={styles.card}>
-      <IconCircle icon={mdiLinkVariant} size={52} />
+      <IconCircle icon={IconName.linkVariant} size={52} />
       <View style={styles.text}>
         <Text color="textSecondary" variant="caption">
           {t('client:join.linkCode')}

@@ -1,9 +1,9 @@
-import { mdiLockClock } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
 import { LockoutCountdown } from '@/components/client/LockoutCountdown';
 import { Notice } from '@/components/Notice';
 import { getApiErrorMessage } from '@/errors/getApiErrorMessage';
+import { IconName } from '@/theme/icons';
 
 const MESSAGE_KEYS = {
   clipboard_unavailable: 'client:join.errors.clipboardUnavailable',
@@ -31,7 +31,7 @@ export function JoinErrorNotice({ error, isLink, onLockoutEnd }) {
   }
 
   return (
-    <Notice icon={mdiLockClock} message={message} variant="warning">
+    <Notice icon={IconName.lockClock} message={message} variant="warning">
       <LockoutCountdown endsAtMs={error.receivedAtMs + error.retryAfterSeconds * 1000} onEnd={onLockoutEnd} />
     </Notice>
   );

@@ -1,9 +1,9 @@
-import { mdiAccessPoint } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { SessionModeCard } from '@/components/home/SessionModeCard';
 import { useOnlineSessionActions } from '@/hooks/useOnlineSessionActions';
+import { IconName } from '@/theme/icons';
 
 export function OnlineModeCard({ isOffline }) {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function OnlineModeCard({ isOffline }) {
     return (
       <SessionModeCard
         description={t('account:home.sessionOpen')}
-        icon={mdiAccessPoint}
+        icon={IconName.accessPoint}
         title={t('account:home.online')}
       >
         <Button title={t('account:home.returnToSession')} onPress={returnToSession} />
@@ -25,7 +25,7 @@ export function OnlineModeCard({ isOffline }) {
   return (
     <SessionModeCard
       description={isOffline ? t('account:home.onlineNeedsConnection') : t('account:home.onlineDescription')}
-      icon={mdiAccessPoint}
+      icon={IconName.accessPoint}
       isDisabled={isOffline}
       title={t('account:home.online')}
       onPress={createSession}

@@ -1,10 +1,10 @@
-import { mdiChevronRight } from '@mdi/js';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconCircle } from '@/components/IconCircle';
 import { Text } from '@/components/Text';
+import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 const LARGE_ICON_MIN_WIDTH = 360;
@@ -23,7 +23,7 @@ export function SessionModeCard({ icon, title, description, children, ...props }
             {description}
           </Text>
         </View>
-        {!children && <Icon isDirectional color="textSecondary" path={mdiChevronRight} size={22} />}
+        {!children && <Icon isDirectional color="textSecondary" name={IconName.chevronRight} size={22} />}
       </View>
       {children}
     </Card>

@@ -8,7 +8,7 @@ import { Spacing } from '@/theme/layout';
 export function ShortcutCard({ icon, title, description, onPress }) {
   return (
     <Card style={styles.card} onPress={onPress}>
-      <Icon color="primary" path={icon} size={26} />
+      <Icon color="primary" name={icon} size={26} />
       <View>
         <Text variant="label">{title}</Text>
         <Text color="textSecondary" variant="caption">

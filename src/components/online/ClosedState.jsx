@@ -1,4 +1,3 @@
-import { mdiAccountLockOutline, mdiCheck, mdiClockAlertOutline, mdiDevices } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,28 +8,29 @@ import { EmptyState } from '@/components/EmptyState';
 import { StateScreen } from '@/components/online/StateScreen';
 import { tokenRejected } from '@/store/accountSlice';
 import { endOnlineSession } from '@/store/api/sessionApi';
+import { IconName } from '@/theme/icons';
 
 const TAKEN_OVER = {
-  icon: mdiDevices,
+  icon: IconName.devices,
   titleKey: 'online:closed.takenOverTitle',
   messageKey: 'online:closed.takenOverMessage',
   canReturn: true,
 };
 const FINAL_STATES = {
   session_ended: {
-    icon: mdiCheck,
+    icon: IconName.check,
     titleKey: 'online:closed.endedTitle',
     messageKey: 'online:closed.endedMessage',
     createAction: endOnlineSession,
   },
   session_expired: {
-    icon: mdiClockAlertOutline,
+    icon: IconName.clockAlertOutline,
     titleKey: 'online:closed.expiredTitle',
     messageKey: 'online:closed.expiredMessage',
     createAction: endOnlineSession,
   },
   unauthorized: {
-    icon: mdiAccountLockOutline,
+    icon: IconName.accountLockOutline,
     titleKey: 'online:closed.unauthorizedTitle',
     messageKey: 'online:closed.unauthorizedMessage',
     createAction: () => tokenRejected(),

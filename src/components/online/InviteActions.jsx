@@ -1,4 +1,3 @@
-import { mdiCheck, mdiContentCopy, mdiShareVariant } from '@mdi/js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { getInvitationText } from '@/components/online/invitation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAdapters } from '@/services/AdaptersContext';
+import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 const COPIED_DURATION_MS = 2500;
@@ -54,14 +54,14 @@ export function InviteActions({ details }) {
       <View style={styles.row}>
         <Button
           isCompact
-          icon={mdiShareVariant}
+          icon={IconName.shareVariant}
           style={styles.button}
           title={t('online:invite.share')}
           onPress={shareInvitation}
         />
         <Button
           isCompact
-          icon={isCopied ? mdiCheck : mdiContentCopy}
+          icon={isCopied ? IconName.check : IconName.contentCopy}
           style={styles.button}
           title={isCopied ? t('online:invite.copied') : t('online:invite.copy')}
           variant="outline"

@@ -1,4 +1,3 @@
-import { mdiQrcode } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { InviteCard } from '@/components/online/InviteCard';
 import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
+import { IconName } from '@/theme/icons';
 import { Radius, TOUCH_TARGET_SIZE } from '@/theme/layout';
 
 const LABEL_MIN_WINDOW_WIDTH = 390;
@@ -28,11 +28,11 @@ export function JoinDetailsButton({ details, replacement, isCompact, isDisabled 
   return (
     <>
       {hasLabel ? (
-        <Chip {...buttonProps} icon={mdiQrcode} label={label} variant="onHeader" />
+        <Chip {...buttonProps} icon={IconName.qrcode} label={label} variant="onHeader" />
       ) : (
         <Touchable {...buttonProps} aria-label={label} style={styles.touchTarget}>
           <View style={styles.iconChip}>
-            <Icon color="onHeader" path={mdiQrcode} size={19} />
+            <Icon color="onHeader" name={IconName.qrcode} size={19} />
           </View>
         </Touchable>
       )}

@@ -1,4 +1,3 @@
-import { mdiClockAlertOutline, mdiLockClock } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
 import { getClientStatus } from '@/components/online/clientStatus';
@@ -15,6 +14,7 @@ import { SessionLayout } from '@/components/session/SessionLayout';
 import { useSessionLayout } from '@/components/session/useSessionLayout';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useSessionSnapshot } from '@/hooks/useSessionSnapshot';
+import { IconName } from '@/theme/icons';
 
 const EXPIRY_WARNING_MINUTES = 30;
 
@@ -44,7 +44,7 @@ export function OnlinePanel({ onlineSession, session }) {
       <CountdownNotice
         clock={Date}
         endsAtMs={onlineSession.expiresAtMs}
-        icon={mdiClockAlertOutline}
+        icon={IconName.clockAlertOutline}
         maxMinutes={EXPIRY_WARNING_MINUTES}
         messageKey="online:expiring"
       />
@@ -52,7 +52,7 @@ export function OnlinePanel({ onlineSession, session }) {
         <CountdownNotice
           clock={performance}
           endsAtMs={lockoutEndsAtMs}
-          icon={mdiLockClock}
+          icon={IconName.lockClock}
           messageKey="online:lockout"
         />
       )}

@@ -1,4 +1,3 @@
-import { mdiAccessPointOff } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
 import { getApiErrorMessage } from '@/errors/getApiErrorMessage';
 import { ROUTES } from '@/navigation/routes';
+import { IconName } from '@/theme/icons';
 
 /** The request that opens a session: in flight, or failed with `error`. */
 export function OpeningState({ error, isReturning, onRetry, onReturn }) {
@@ -48,7 +48,7 @@ export function OpeningState({ error, isReturning, onRetry, onReturn }) {
 
   return (
     <StateScreen announcement={message}>
-      <EmptyState icon={mdiAccessPointOff} message={message} title={t('online:opening.failed')}>
+      <EmptyState icon={IconName.accessPointOff} message={message} title={t('online:opening.failed')}>
         <Button {...buttonProps} />
       </EmptyState>
     </StateScreen>

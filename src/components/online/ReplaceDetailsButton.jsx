@@ -1,4 +1,3 @@
-import { mdiRefresh } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { getApiErrorMessage } from '@/errors/getApiErrorMessage';
+import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 /** New join details. It asks in place, because iOS cannot show a dialog above the sheet that may contain it. */
@@ -34,7 +34,7 @@ export function ReplaceDetailsButton({ replacement: { error, isLoading, replaceD
       {!!error && <Notice message={getApiErrorMessage(t, error)} variant="danger" />}
       <Button
         isCompact
-        icon={mdiRefresh}
+        icon={IconName.refresh}
         isLoading={isLoading}
         style={styles.button}
         title={t('online:invite.replace')}

@@ -1,4 +1,3 @@
-import { mdiHeadphones } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { Stimulus } from '@/components/viewer/Stimulus';
 import { DEFAULT_LOOK } from '@/look/look';
 import { isStimulusEnabled } from '@/stimulation/settings';
 import { VIEWER_BACKGROUNDS } from '@/theme/colors';
+import { IconName } from '@/theme/icons';
 import { Radius, Spacing } from '@/theme/layout';
 
 // The client's own look never leaves the client's device.
@@ -22,7 +22,7 @@ export function StimulusPreview({ session, settings, height = 48 }) {
   if (!isStimulusEnabled(settings)) {
     return (
       <View style={[styles.strip, { height }]}>
-        <Icon color="accent" path={mdiHeadphones} size={18} />
+        <Icon color="accent" name={IconName.headphones} size={18} />
         <Text color="accent" variant="captionStrong">
           {t('session:outputModes.soundOnly')}
         </Text>

@@ -1,22 +1,15 @@
-import {
-  mdiAccountClockOutline,
-  mdiAccountOffOutline,
-  mdiCheckCircle,
-  mdiWifiOff,
-  mdiWifiStrength1Alert,
-  mdiWifiSync,
-} from '@mdi/js';
+import { IconName } from '@/theme/icons';
 
 const CONNECTION_STATUSES = {
-  connecting: { icon: mdiWifiSync, labelKey: 'online:status.connecting', variant: 'onHeader' },
-  reconnecting: { icon: mdiWifiSync, labelKey: 'online:status.reconnecting', variant: 'warning' },
-  retriesExhausted: { icon: mdiWifiOff, labelKey: 'online:status.offline', variant: 'danger' },
+  connecting: { icon: IconName.wifiSync, labelKey: 'online:status.connecting', variant: 'onHeader' },
+  reconnecting: { icon: IconName.wifiSync, labelKey: 'online:status.reconnecting', variant: 'warning' },
+  retriesExhausted: { icon: IconName.wifiOff, labelKey: 'online:status.offline', variant: 'danger' },
 };
 const CLIENT_STATUSES = {
-  waiting: { icon: mdiAccountClockOutline, labelKey: 'online:status.waiting', variant: 'onHeader' },
-  connected: { icon: mdiCheckCircle, labelKey: 'online:status.connected', variant: 'success' },
-  unstable: { icon: mdiWifiStrength1Alert, labelKey: 'online:status.unstable', variant: 'warning' },
-  disconnected: { icon: mdiAccountOffOutline, labelKey: 'online:status.disconnected', variant: 'danger' },
+  waiting: { icon: IconName.accountClockOutline, labelKey: 'online:status.waiting', variant: 'onHeader' },
+  connected: { icon: IconName.checkCircle, labelKey: 'online:status.connected', variant: 'success' },
+  unstable: { icon: IconName.wifiStrength1Alert, labelKey: 'online:status.unstable', variant: 'warning' },
+  disconnected: { icon: IconName.accountOffOutline, labelKey: 'online:status.disconnected', variant: 'danger' },
 };
 
 /** Returns the `status` of a `StatusChip`. Without its own connection, this device knows nothing about the client. */

@@ -1,4 +1,3 @@
-import { mdiBookmarkOutline, mdiClose, mdiMagnify } from '@mdi/js';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Spinner } from '@/components/Spinner';
 import { TextField } from '@/components/TextField';
 import { selectPresets, selectPresetsStatus } from '@/store/presetsSlice';
+import { IconName } from '@/theme/icons';
 
 import { PresetResults } from './PresetResults';
 import { PresetStorageError } from './PresetStorageError';
@@ -35,7 +35,11 @@ export function PresetList({ emptyAction, unreadableAction, renderRow }) {
     return (
       <ScrollView contentContainerStyle={styles.fill}>
         {status === 'loaded' ? (
-          <EmptyState icon={mdiBookmarkOutline} message={t('presets:empty.message')} title={t('presets:empty.title')}>
+          <EmptyState
+            icon={IconName.bookmarkOutline}
+            message={t('presets:empty.message')}
+            title={t('presets:empty.title')}
+          >
             {emptyAction}
           </EmptyState>
         ) : (
@@ -53,7 +57,7 @@ export function PresetList({ emptyAction, unreadableAction, renderRow }) {
           query !== '' && (
             <IconButton
               color="textSecondary"
-              icon={mdiClose}
+              icon={IconName.close}
               label={t('presets:clearSearch')}
               size={20}
               onPress={() => changeQuery('')}
@@ -64,7 +68,7 @@ export function PresetList({ emptyAction, unreadableAction, renderRow }) {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        icon={mdiMagnify}
+        icon={IconName.magnify}
         label={t('presets:search')}
         placeholder={t('presets:search')}
         value={query}

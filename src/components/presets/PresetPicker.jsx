@@ -1,4 +1,3 @@
-import { mdiBookmarkOutline, mdiCheckCircle } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -8,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { DEFAULT_SETTINGS, mergeSettings } from '@/stimulation/settings';
 import { selectPreset } from '@/store/presetsSlice';
+import { IconName } from '@/theme/icons';
 
 import { PresetList } from './PresetList';
 import { PresetRow } from './PresetRow';
@@ -44,7 +44,7 @@ export function PresetPicker({ settings, isDisabled, onSelect }) {
   const renderRow = (preset) => (
     <PresetRow
       preset={preset}
-      trailing={preset.id === selectedId && <Icon color="primary" path={mdiCheckCircle} />}
+      trailing={preset.id === selectedId && <Icon color="primary" name={IconName.checkCircle} />}
       onPress={() => handleSelect(preset)}
     />
   );
@@ -54,7 +54,7 @@ export function PresetPicker({ settings, isDisabled, onSelect }) {
       <Chip
         hasMenu
         aria-label={selectedPreset && t('presets:picker.selected', { label })}
-        icon={mdiBookmarkOutline}
+        icon={IconName.bookmarkOutline}
         isDisabled={isDisabled}
         label={label}
         variant="onHeader"

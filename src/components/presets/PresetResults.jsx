@@ -1,4 +1,3 @@
-import { mdiLockOutline, mdiMagnify } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { IconName } from '@/theme/icons';
 import { Radius, Spacing } from '@/theme/layout';
 
 // Keys are indexes, so that a search updates the mounted rows instead of mounting new ones.
@@ -29,7 +29,7 @@ export const PresetResults = memo(function PresetResults({ listRef, presets, ren
 
   const footer = (
     <View style={styles.footer}>
-      <Icon color="textSecondary" path={mdiLockOutline} size={14} />
+      <Icon color="textSecondary" name={IconName.lockOutline} size={14} />
       <Text color="textSecondary" style={styles.footerText} variant="caption">
         {t('presets:deviceOnly')}
       </Text>
@@ -40,7 +40,11 @@ export const PresetResults = memo(function PresetResults({ listRef, presets, ren
     <FlatList
       ref={listRef}
       ListEmptyComponent={
-        <EmptyState icon={mdiMagnify} message={t('presets:noResults.message')} title={t('presets:noResults.title')} />
+        <EmptyState
+          icon={IconName.magnify}
+          message={t('presets:noResults.message')}
+          title={t('presets:noResults.title')}
+        />
       }
       ListFooterComponent={hasResults ? footer : null}
       data={presets}

@@ -1,10 +1,10 @@
-import { mdiAlertCircleOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { loadPresets } from '@/store/presetsSlice';
+import { IconName } from '@/theme/icons';
 
 export function PresetStorageError({ isUnreadable, unreadableAction }) {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function PresetStorageError({ isUnreadable, unreadableAction }) {
 
   return (
     <EmptyState
-      icon={mdiAlertCircleOutline}
+      icon={IconName.alertCircleOutline}
       message={isUnreadable ? t('presets:storage.unreadable') : t('presets:storage.readFailed')}
       title={t('presets:storage.title')}
     >

@@ -1,4 +1,3 @@
-import { mdiTrashCanOutline } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { createContext, memo, use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { DirectionView } from '@/i18n/DirectionView';
 import { useLanguage } from '@/i18n/useLanguage';
+import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 // Swipeable is slow to render. Passing the row through a context lets a search replace it without that cost.
@@ -87,7 +87,7 @@ function DeleteButton() {
   return (
     isSwiped && (
       <Touchable style={styles.deleteButton} onPress={handleDelete}>
-        <Icon color="onPrimary" path={mdiTrashCanOutline} size={22} />
+        <Icon color="onPrimary" name={IconName.trashCanOutline} size={22} />
         <Text isCentered color="onPrimary" maxFontSizeMultiplier={1.2} variant="captionStrong">
           {t('presets:delete.action')}
         </Text>

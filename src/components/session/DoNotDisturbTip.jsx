@@ -1,4 +1,3 @@
-import { mdiClose, mdiMoonWaningCrescent } from '@mdi/js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
+import { IconName } from '@/theme/icons';
 import { TOUCH_TARGET_SIZE } from '@/theme/layout';
 
 const STORAGE_KEY = 'hasShownDoNotDisturbTip';
@@ -33,9 +33,9 @@ export function DoNotDisturbTip() {
 
   return (
     <View style={styles.tip}>
-      <Notice icon={mdiMoonWaningCrescent} message={t('session:doNotDisturb.message')} style={styles.notice} />
+      <Notice icon={IconName.moonWaningCrescent} message={t('session:doNotDisturb.message')} style={styles.notice} />
       <IconButton
-        icon={mdiClose}
+        icon={IconName.close}
         label={t('session:doNotDisturb.dismiss')}
         size={20}
         style={styles.dismissButton}

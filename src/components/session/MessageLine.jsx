@@ -1,4 +1,3 @@
-import { mdiAlertCircleOutline, mdiAlertOutline } from '@mdi/js';
 import { useTheme } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,9 +6,10 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { STATUS_COLORS } from '@/theme/colors';
+import { IconName } from '@/theme/icons';
 import { Radius, Spacing } from '@/theme/layout';
 
-const ICONS = { danger: mdiAlertCircleOutline, warning: mdiAlertOutline };
+const ICONS = { danger: IconName.alertCircleOutline, warning: IconName.alertOutline };
 
 /**
  * The reserved line above Start and Stop. A long message grows upward, so the button below it stays in place.
@@ -25,7 +25,7 @@ export function MessageLine({ message: { text, variant }, action }) {
 
   return (
     <View style={[styles.line, !isPlain && [styles.alert, { backgroundColor: theme.colors[background] }]]}>
-      {!isPlain && !action && <Icon color={foreground} path={ICONS[variant]} size={20} />}
+      {!isPlain && !action && <Icon color={foreground} name={ICONS[variant]} size={20} />}
       <Text
         color={foreground}
         isCentered={isPlain}

@@ -1,4 +1,3 @@
-import { mdiPlay, mdiStop } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useSessionSnapshot } from '@/hooks/useSessionSnapshot';
+import { IconName } from '@/theme/icons';
 import { CONTROL_HEIGHT, Radius, Spacing } from '@/theme/layout';
 
 const DEFAULT_HEIGHT = 92;
@@ -57,7 +57,7 @@ export function RunButton({ session, isCompact, height = isCompact ? CONTROL_HEI
       onPressIn={handlePressIn}
       onTouchStart={handlePressDown}
     >
-      <Icon color="onPrimary" path={isRunInProgress ? mdiStop : mdiPlay} size={isCompact ? 20 : 32} />
+      <Icon color="onPrimary" name={isRunInProgress ? IconName.stop : IconName.play} size={isCompact ? 20 : 32} />
       <Text color="onPrimary" maxFontSizeMultiplier={1.4} selectable={false} variant={isCompact ? 'label' : 'title'}>
         {isRunInProgress ? t('session:run.stop') : t('session:run.start')}
       </Text>

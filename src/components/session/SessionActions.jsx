@@ -1,4 +1,3 @@
-import { mdiBookmarkPlusOutline, mdiEarHearing } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { useSessionSnapshot } from '@/hooks/useSessionSnapshot';
 import { ROUTES } from '@/navigation/routes';
+import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 /** Save as preset, and with `onSoundCheck` the sound check. Both would hide Stop, so a run disables them. */
@@ -19,11 +19,16 @@ export function SessionActions({ session, onSoundCheck }) {
   return (
     <View style={styles.row}>
       {onSoundCheck && (
-        <Button {...buttonProps} icon={mdiEarHearing} title={t('session:soundCheck.title')} onPress={onSoundCheck} />
+        <Button
+          {...buttonProps}
+          icon={IconName.earHearing}
+          title={t('session:soundCheck.title')}
+          onPress={onSoundCheck}
+        />
       )}
       <Button
         {...buttonProps}
-        icon={mdiBookmarkPlusOutline}
+        icon={IconName.bookmarkPlusOutline}
         title={t('session:saveAsPreset')}
         onPress={() => navigation.navigate(ROUTES.PRESET_EDITOR, { settings })}
       />

@@ -1,4 +1,3 @@
-import { mdiFlashAlertOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { StepperSlider } from '@/components/StepperSlider';
 import { useSessionSnapshot } from '@/hooks/useSessionSnapshot';
 import { OUTPUT_MODE_LABEL_KEYS, TONE_LABEL_KEYS, translateOptions } from '@/i18n/settingLabels';
 import { getPassDurationMs, hasPhotosensitivityRisk, SETTING_RANGES } from '@/stimulation/settings';
+import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 const COLUMN_MIN_WIDTH = 328;
@@ -33,7 +33,7 @@ export function SessionControls({ session, hasLight, children }) {
           onChange={(speed) => session.updateSettings({ speed })}
         />
         {hasLight && hasPhotosensitivityRisk(settings) && (
-          <Notice icon={mdiFlashAlertOutline} message={t('session:photosensitivity')} variant="warning" />
+          <Notice icon={IconName.flashAlertOutline} message={t('session:photosensitivity')} variant="warning" />
         )}
         <StepperSlider
           {...SETTING_RANGES.volume}

@@ -1,9 +1,9 @@
-import { mdiRepeat, mdiSwapHorizontal } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CountSetting } from '@/components/session/CountSetting';
 import { AUTO_SET_PASS_COUNT, SETTING_RANGES } from '@/stimulation/settings';
+import { IconName } from '@/theme/icons';
 
 /** Auto Set, and while that is off, the pass limit. */
 export function SetControls({ settings, isRunInProgress, onChange }) {
@@ -22,7 +22,7 @@ export function SetControls({ settings, isRunInProgress, onChange }) {
           ...SETTING_RANGES.autoSetCount,
           label: t('session:controls.autoSetCount'),
           description: t('session:controls.autoSetDescription'),
-          icon: mdiRepeat,
+          icon: IconName.repeat,
           value: settings.autoSetCount,
           formatCount: (count) => t('session:setCount', { count }),
           onChange: (autoSetCount) => onChange({ autoSetCount }),
@@ -38,7 +38,7 @@ export function SetControls({ settings, isRunInProgress, onChange }) {
             ...SETTING_RANGES.passLimit,
             label: t('session:controls.passLimitCount'),
             description: t('session:controls.passLimitDescription'),
-            icon: mdiSwapHorizontal,
+            icon: IconName.swapHorizontal,
             value: settings.passLimit,
             formatCount: (count) => t('session:passCount', { count }),
             onChange: (passLimit) => onChange({ passLimit }),

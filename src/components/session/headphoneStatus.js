@@ -1,11 +1,11 @@
-import { mdiHeadphones, mdiHeadphonesOff, mdiVolumeOff } from '@mdi/js';
+import { IconName } from '@/theme/icons';
 
 const STATUSES = {
-  ok: { icon: mdiHeadphones, labelKey: 'session:audioStatus.connected', variant: 'onHeader' },
-  unknown: { icon: mdiHeadphones, labelKey: 'session:audioStatus.unknown', variant: 'onHeader' },
-  noHeadphones: { icon: mdiHeadphonesOff, labelKey: 'session:audioStatus.noHeadphones', variant: 'warning' },
-  mono: { icon: mdiHeadphones, labelKey: 'session:audioStatus.mono', variant: 'warning' },
-  blocked: { icon: mdiVolumeOff, labelKey: 'session:audioStatus.blocked', variant: 'danger' },
+  ok: { icon: IconName.headphones, labelKey: 'session:audioStatus.connected', variant: 'onHeader' },
+  unknown: { icon: IconName.headphones, labelKey: 'session:audioStatus.unknown', variant: 'onHeader' },
+  noHeadphones: { icon: IconName.headphonesOff, labelKey: 'session:audioStatus.noHeadphones', variant: 'warning' },
+  mono: { icon: IconName.headphones, labelKey: 'session:audioStatus.mono', variant: 'warning' },
+  blocked: { icon: IconName.volumeOff, labelKey: 'session:audioStatus.blocked', variant: 'danger' },
 };
 
 /** Returns the `status` of a `StatusChip`. An output that cannot be identified is never reported as headphones. */

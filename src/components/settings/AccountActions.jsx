@@ -1,4 +1,3 @@
-import { mdiLogout, mdiTrashCanOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -9,6 +8,7 @@ import { Spinner } from '@/components/Spinner';
 import { requestConfirmation } from '@/confirm/requestConfirmation';
 import { useDeleteAccountMutation } from '@/store/api/accountApi';
 import { signOut } from '@/store/api/authApi';
+import { IconName } from '@/theme/icons';
 import { showToast } from '@/toast/showToast';
 
 export function AccountActions({ isOffline }) {
@@ -54,7 +54,7 @@ export function AccountActions({ isOffline }) {
       {error && <RequestErrorNotice error={error} onRetry={deleteAccount} />}
       <Card isList>
         <ListRow
-          icon={mdiLogout}
+          icon={IconName.logout}
           isDisabled={isDeleting}
           title={t('account:settings.signOut')}
           trailing={null}
@@ -62,7 +62,7 @@ export function AccountActions({ isOffline }) {
         />
         <ListRow
           isDestructive
-          icon={mdiTrashCanOutline}
+          icon={IconName.trashCanOutline}
           isDisabled={isOffline || isDeleting}
           title={t('account:settings.deleteAccount')}
           trailing={isDeleting && <Spinner color="danger" size="small" />}

@@ -1,9 +1,9 @@
-import { mdiAccountOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
 import { DisplayNameForm } from '@/components/settings/DisplayNameForm';
+import { IconName } from '@/theme/icons';
 
 /** Becomes its form when pressed. Unlike a sheet, that cannot be dismissed by a stray tap. */
 export function DisplayNameRow({ displayName, isDisabled }) {
@@ -16,7 +16,7 @@ export function DisplayNameRow({ displayName, isDisabled }) {
 
   return (
     <ListRow
-      icon={mdiAccountOutline}
+      icon={IconName.accountOutline}
       isDisabled={isDisabled}
       subtitle={displayName ?? t('account:settings.displayNameEmpty')}
       title={t('account:settings.displayName')}

@@ -1,4 +1,3 @@
-import { mdiCloudSyncOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -9,6 +8,7 @@ import { useEntitlement } from '@/hooks/useEntitlement';
 import { ROUTES } from '@/navigation/routes';
 import { selectIsRefreshingEntitlement } from '@/store/api/entitlementApi';
 import { syncEntitlement } from '@/store/entitlementThunks';
+import { IconName } from '@/theme/icons';
 
 /**
  * Says what keeps the account from opening a session, and offers the next step. Home stays mounted below a session,
@@ -25,7 +25,7 @@ export function EntitlementNotice({ isOnPaywall = false }) {
     const message = isAwaitingDelivery ? t('paywall:notices.deliveryPending') : t('paywall:notices.connectOnce');
 
     return (
-      <Notice icon={mdiCloudSyncOutline} isAnnounced={isOnPaywall} message={message} variant="warning">
+      <Notice icon={IconName.cloudSyncOutline} isAnnounced={isOnPaywall} message={message} variant="warning">
         <Button
           isCompact
           isLoading={isRefreshing}

@@ -1,4 +1,3 @@
-import { mdiCheckCircle, mdiCircleOutline } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 import { PLAN_TEXT_KEYS } from './planTextKeys';
@@ -25,7 +25,10 @@ export function OfferCard({ offer, isSelected, isDisabled, onPress }) {
       style={[styles.card, isSelected && styles.selected]}
       onPress={onPress}
     >
-      <Icon color={isSelected ? 'primary' : 'textSecondary'} path={isSelected ? mdiCheckCircle : mdiCircleOutline} />
+      <Icon
+        color={isSelected ? 'primary' : 'textSecondary'}
+        name={isSelected ? IconName.checkCircle : IconName.circleOutline}
+      />
       <View style={styles.details}>
         <View style={styles.labels}>
           <Text variant="label">{t(textKeys.title)}</Text>

@@ -1,4 +1,3 @@
-import { mdiStoreOffOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
+import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 import { OfferCard } from './OfferCard';
@@ -38,7 +38,7 @@ export function OfferList({ paywall }) {
         </Card>
       )}
       {paywall.isStoreUnavailable && (
-        <Notice icon={mdiStoreOffOutline} message={t('errors:api.storeUnavailable')} variant="warning">
+        <Notice icon={IconName.storeOffOutline} message={t('errors:api.storeUnavailable')} variant="warning">
           <Button isCompact title={t('common:retry')} variant="outline" onPress={paywall.reloadOffers} />
         </Notice>
       )}

@@ -1,4 +1,3 @@
-import { mdiCheck, mdiClose } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { Header } from '@/components/Header';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { IconName } from '@/theme/icons';
 import { FORM_MAX_WIDTH, Spacing } from '@/theme/layout';
 
 const BENEFIT_KEYS = ['paywall:benefits.sessions', 'paywall:benefits.clients', 'paywall:benefits.presets'];
@@ -16,13 +16,19 @@ export function PaywallHero({ onClose }) {
   return (
     <Header>
       <View style={styles.hero}>
-        <IconButton color="onHeader" icon={mdiClose} label={t('common:close')} style={styles.close} onPress={onClose} />
+        <IconButton
+          color="onHeader"
+          icon={IconName.close}
+          label={t('common:close')}
+          style={styles.close}
+          onPress={onClose}
+        />
         <Text color="onHeader" role="heading" style={styles.title} variant="title">
           {t('paywall:title')}
         </Text>
         {BENEFIT_KEYS.map((benefitKey) => (
           <View key={benefitKey} style={styles.benefit}>
-            <Icon color="accent" path={mdiCheck} size={20} />
+            <Icon color="accent" name={IconName.check} size={20} />
             <Text color="onHeader" style={styles.benefitText}>
               {t(benefitKey)}
             </Text>

@@ -1,4 +1,3 @@
-import { mdiOpenInNew, mdiStoreOutline, mdiTagOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { useEntitlement } from '@/hooks/useEntitlement';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useLanguage } from '@/i18n/useLanguage';
 import { ROUTES } from '@/navigation/routes';
+import { IconName } from '@/theme/icons';
 
 import { describePeriod, describeStatus } from './describeEntitlement';
 
@@ -42,17 +42,17 @@ export function SubscriptionSection() {
       />
       {status !== 'active' && !isUnverified && (
         <ListRow
-          icon={mdiTagOutline}
+          icon={IconName.tagOutline}
           title={t('paywall:actions.seePlans')}
           onPress={() => navigation.navigate(ROUTES.PAYWALL)}
         />
       )}
       {!!store && (
         <ListRow
-          icon={mdiStoreOutline}
+          icon={IconName.storeOutline}
           role="link"
           title={t(store.titleKey)}
-          trailing={<Icon isDirectional color="textSecondary" path={mdiOpenInNew} size={18} />}
+          trailing={<Icon isDirectional color="textSecondary" name={IconName.openInNew} size={18} />}
           onPress={() => openUrl(store.url)}
         />
       )}

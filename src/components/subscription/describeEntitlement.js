@@ -1,35 +1,28 @@
-import {
-  mdiAlertCircleOutline,
-  mdiCheckCircleOutline,
-  mdiClockOutline,
-  mdiCloudSyncOutline,
-  mdiLockOutline,
-} from '@mdi/js';
-
 import { getRemainingTrialDays } from '@/entitlement/cache';
 import { formatDate } from '@/i18n/format';
+import { IconName } from '@/theme/icons';
 
 export function describeStatus(t, { entitlement, status }) {
   switch (status) {
     case 'trial':
       return {
-        icon: mdiClockOutline,
+        icon: IconName.clockOutline,
         label: t('paywall:status.trial', { count: getRemainingTrialDays(entitlement, Date.now()) }),
       };
     case 'active':
       return {
-        icon: mdiCheckCircleOutline,
+        icon: IconName.checkCircleOutline,
         label: entitlement.plan === 'yearly' ? t('paywall:status.yearly') : t('paywall:status.monthly'),
       };
     case 'expired':
       return {
-        icon: mdiAlertCircleOutline,
+        icon: IconName.alertCircleOutline,
         label: entitlement.plan === 'trial' ? t('paywall:status.trialEnded') : t('paywall:status.subscriptionExpired'),
       };
     case 'none':
-      return { icon: mdiLockOutline, label: t('paywall:status.none') };
+      return { icon: IconName.lockOutline, label: t('paywall:status.none') };
     default:
-      return { icon: mdiCloudSyncOutline, label: t('paywall:status.unverified') };
+      return { icon: IconName.cloudSyncOutline, label: t('paywall:status.unverified') };
   }
 }
 

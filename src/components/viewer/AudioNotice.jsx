@@ -1,13 +1,13 @@
-import { mdiHeadphones, mdiHeadphonesOff, mdiVolumeHigh } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { IconName } from '@/theme/icons';
 
 const NOTICES = {
-  mono: { icon: mdiHeadphones, messageKey: 'client:viewer.audio.mono' },
-  noHeadphones: { icon: mdiHeadphonesOff, messageKey: 'client:viewer.audio.noHeadphones' },
+  mono: { icon: IconName.headphones, messageKey: 'client:viewer.audio.mono' },
+  noHeadphones: { icon: IconName.headphonesOff, messageKey: 'client:viewer.audio.noHeadphones' },
 };
 
 /** Says why the client hears no left–right sound. Renders nothing while `audioStatus` is 'ok'. */
@@ -19,7 +19,7 @@ export function AudioNotice({ session, audioStatus }) {
   if (audioStatus === 'blocked') {
     return (
       <Button
-        icon={mdiVolumeHigh}
+        icon={IconName.volumeHigh}
         style={styles.notice}
         title={t('client:viewer.audio.unlock')}
         onPress={() => session.unlockAudio()}

@@ -1,8 +1,8 @@
-import { mdiPause } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { IconName } from '@/theme/icons';
 
 /** With `isPaused`, pressing it prevents an automatic resume. */
 export function PauseButton({ session, isCompact, isPaused }) {
@@ -12,7 +12,7 @@ export function PauseButton({ session, isCompact, isPaused }) {
   return (
     <Button
       color="text"
-      icon={mdiPause}
+      icon={IconName.pause}
       isCompact={isCompact}
       style={styles.button}
       title={isPaused ? t('client:viewer.stayPaused') : t('client:viewer.pause')}

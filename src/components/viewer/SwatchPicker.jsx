@@ -1,4 +1,3 @@
-import { mdiCheck } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SWATCHES } from '@/theme/colors';
+import { IconName } from '@/theme/icons';
 import { Radius, Spacing } from '@/theme/layout';
 
 const NAME_KEYS = {
@@ -40,7 +40,7 @@ export function SwatchPicker({ label, value, onChange }) {
               onPress={() => onChange(color)}
             >
               <View style={[styles.swatch, { backgroundColor: color }]}>
-                {color === value && <Icon color="onSwatch" path={mdiCheck} />}
+                {color === value && <Icon color="onSwatch" name={IconName.check} />}
               </View>
             </Touchable>
           </View>

@@ -1,4 +1,3 @@
-import { mdiCogOutline, mdiLogout } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -10,6 +9,7 @@ import { DIMMED_STYLE, OverlayFrame } from '@/components/viewer/OverlayFrame';
 import { PauseButton } from '@/components/viewer/PauseButton';
 import { ViewerMessage } from '@/components/viewer/ViewerMessage';
 import { ViewerSetupHints } from '@/components/viewer/ViewerSetupHints';
+import { IconName } from '@/theme/icons';
 import { FORM_MAX_WIDTH, Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
 
 /**
@@ -31,11 +31,11 @@ export function ViewerOverlay({ session, state, rejoin, isPreview, Actions, onEx
           {Actions && <Actions canPause={canPause} session={session} />}
           {!isPreview && (
             <>
-              <IconButton color="text" icon={mdiCogOutline} label={t('client:look.open')} onPress={onOpenLook} />
+              <IconButton color="text" icon={IconName.cogOutline} label={t('client:look.open')} onPress={onOpenLook} />
               <IconButton
                 isDirectional
                 color="text"
-                icon={mdiLogout}
+                icon={IconName.logout}
                 label={t('client:viewer.leave.action')}
                 size={22}
                 onPress={onExit}

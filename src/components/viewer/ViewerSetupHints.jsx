@@ -1,4 +1,3 @@
-import { mdiPhoneRotateLandscape } from '@mdi/js';
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -6,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { SoundCheck } from '@/components/SoundCheck';
 import { Text } from '@/components/Text';
+import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 const MAX_PHONE_WIDTH = 500;
@@ -20,7 +20,7 @@ export function ViewerSetupHints({ session, state }) {
     <View style={styles.hints}>
       {!state.message && width < Math.min(height, MAX_PHONE_WIDTH) && (
         <View style={styles.landscapeAdvice}>
-          <Icon color="textSecondary" path={mdiPhoneRotateLandscape} size={20} />
+          <Icon color="textSecondary" name={IconName.phoneRotateLandscape} size={20} />
           <Text color="textSecondary" style={styles.adviceText} variant="caption">
             {t('client:viewer.landscapeAdvice')}
           </Text>

@@ -1,33 +1,22 @@
-import {
-  mdiAccountClockOutline,
-  mdiCheck,
-  mdiClockOutline,
-  mdiDevices,
-  mdiHeadphones,
-  mdiLinkVariantOff,
-  mdiPause,
-  mdiWifiOff,
-  mdiWifiSync,
-} from '@mdi/js';
-
 import { isClientSidePause } from '@/realtime/pauseReasons';
 import { isActivePhase } from '@/stimulation/runState';
 import { isSoundEnabled, isStimulusEnabled } from '@/stimulation/settings';
+import { IconName } from '@/theme/icons';
 
 const STATUS_MESSAGES = {
-  connecting: { icon: mdiWifiSync, titleKey: 'client:viewer.connecting' },
+  connecting: { icon: IconName.wifiSync, titleKey: 'client:viewer.connecting' },
   waiting: {
-    icon: mdiAccountClockOutline,
+    icon: IconName.accountClockOutline,
     titleKey: 'client:viewer.waiting.title',
     textKey: 'client:viewer.waiting.message',
   },
   reconnecting: {
-    icon: mdiWifiSync,
+    icon: IconName.wifiSync,
     titleKey: 'client:viewer.reconnecting.title',
     textKey: 'client:viewer.reconnecting.message',
   },
   retriesExhausted: {
-    icon: mdiWifiOff,
+    icon: IconName.wifiOff,
     titleKey: 'client:viewer.connectionLost.title',
     textKey: 'client:viewer.connectionLost.message',
     rejoinKey: 'common:tryAgain',
@@ -35,21 +24,25 @@ const STATUS_MESSAGES = {
 };
 
 const REPLACED_MESSAGE = {
-  icon: mdiDevices,
+  icon: IconName.devices,
   titleKey: 'client:viewer.replaced.title',
   textKey: 'client:viewer.replaced.message',
   rejoinKey: 'client:viewer.replaced.action',
 };
 
 const CLOSE_MESSAGES = {
-  session_ended: { icon: mdiCheck, titleKey: 'client:viewer.ended.title', textKey: 'client:viewer.ended.message' },
+  session_ended: {
+    icon: IconName.check,
+    titleKey: 'client:viewer.ended.title',
+    textKey: 'client:viewer.ended.message',
+  },
   session_expired: {
-    icon: mdiClockOutline,
+    icon: IconName.clockOutline,
     titleKey: 'client:viewer.expired.title',
     textKey: 'client:viewer.expired.message',
   },
   credentials_replaced: {
-    icon: mdiLinkVariantOff,
+    icon: IconName.linkVariantOff,
     titleKey: 'client:viewer.credentialsReplaced.title',
     textKey: 'client:viewer.credentialsReplaced.message',
   },
@@ -68,7 +61,7 @@ const PAUSE_TEXT_KEYS = {
 };
 
 const SOUND_ONLY_MESSAGE = {
-  icon: mdiHeadphones,
+  icon: IconName.headphones,
   titleKey: 'client:viewer.soundOnly.title',
   textKey: 'client:viewer.soundOnly.message',
 };
@@ -82,7 +75,7 @@ function getMessage({ status, closeCode, pauseReason, settings }) {
   const isPauseVisible = isClientSidePause(pauseReason) ? status !== 'retriesExhausted' : status === 'connected';
 
   if (pauseReason && isPauseVisible) {
-    return { icon: mdiPause, titleKey: 'client:viewer.paused.title', textKey: PAUSE_TEXT_KEYS[pauseReason] };
+    return { icon: IconName.pause, titleKey: 'client:viewer.paused.title', textKey: PAUSE_TEXT_KEYS[pauseReason] };
   }
 
   return STATUS_MESSAGES[status] ?? (isStimulusEnabled(settings) ? null : SOUND_ONLY_MESSAGE);
