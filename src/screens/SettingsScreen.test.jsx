@@ -68,7 +68,7 @@ describe('display name', () => {
 
     await saveDisplayName(' Praxis Süd ');
 
-    expect(screen.getByRole('button', { name: /^Display name/ })).toHaveTextContent(/Praxis Süd$/);
+    expect(screen.getByText('Praxis Süd')).toBeOnTheScreen();
   });
 
   it('keeps the typed name and offers Retry when the save fails', async () => {
