@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './support/chromium.mjs';
+import { getLaunchOptions } from './support/chromium.mjs';
 
 // Workers load this file again and inherit the id. It keeps concurrent runs out of each other's output directory.
 process.env.E2E_RUN_ID ??= String(process.pid);
@@ -17,7 +17,7 @@ export default defineConfig({
   expect: { timeout: 15000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getLaunchOptions(),
     locale: 'en-US',
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',

@@ -5,7 +5,8 @@ export function getSessionScreen(page) {
   const getButton = (name) => page.getByRole('button', { name, exact: true });
 
   return {
-    status: page.getByTestId('session-status'),
+    // The chip's icon is text too, but no letter.
+    status: page.getByTestId('session-status').getByText(/\p{L}/u),
     message: page.getByTestId('run-message'),
     setCount: page.getByTestId('set-count'),
     setTime: page.getByTestId('set-time'),

@@ -63,6 +63,6 @@ export const IconName = {
   volumeHigh: 'volume-high',
   volumeOff: 'volume-off',
   wifiOff: 'wifi-off',
-  wifiStrength1Alert: 'wifi-strength1-alert',
+  wifiStrength1Alert: 'wifi-strength-1-alert',
   wifiSync: 'wifi-sync',
 };

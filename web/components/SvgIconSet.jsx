@@ -64,7 +64,7 @@ const PATHS_BY_NAME = {
   'volume-high': mdi.mdiVolumeHigh,
   'volume-off': mdi.mdiVolumeOff,
   'wifi-off': mdi.mdiWifiOff,
-  'wifi-strength1-alert': mdi.mdiWifiStrength1Alert,
+  'wifi-strength-1-alert': mdi.mdiWifiStrength1Alert,
   'wifi-sync': mdi.mdiWifiSync,
 };
 
