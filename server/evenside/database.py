@@ -5,7 +5,8 @@ from datetime import datetime
 from functools import partial
 
 import asyncpg
-from sqlalchemy import DateTime, MetaData, exc
+from sqlalchemy import DateTime, MetaData, event, exc
+from sqlalchemy.engine import AdaptedConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
 
@@ -33,21 +34,29 @@ class Base(DeclarativeBase):
     )
 
 
+def discard_closed_connection(db_connection: AdaptedConnection, *_arguments: object) -> None:
+    """Replace a pooled connection that PostgreSQL has closed, without the three round trips of `pool_pre_ping`."""
+    if db_connection.driver_connection.is_closed():
+        raise exc.DisconnectionError
+
+
 def create_engine(database_url: str, query_timeout_seconds: float | None = DATABASE_TIMEOUT_SECONDS) -> AsyncEngine:
     # asyncpg parses the URL itself, so libpq's syntax (postgres://, ?sslmode=) works unchanged.
     connect = partial(
         asyncpg.connect, database_url, timeout=DATABASE_TIMEOUT_SECONDS, command_timeout=query_timeout_seconds
     )
 
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         async_creator=connect,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=DATABASE_TIMEOUT_SECONDS,
-        pool_pre_ping=True,
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", discard_closed_connection)
+
+    return engine
 
 
 def log_database_error(operation: str, error: Exception) -> None:

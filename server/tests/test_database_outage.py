@@ -23,6 +23,13 @@ async def test_returns_503_and_recovers(api, online_session, database_proxy):
     assert (await join_by_code(api, online_session)).status_code == 200
 
 
+async def test_replaces_pooled_connections_after_a_database_restart(api, therapist, database_proxy):
+    database_proxy.stop()
+    await database_proxy.start()
+
+    assert (await api.get("/health")).status_code == 200
+
+
 async def test_returns_503_when_the_database_stops_responding(api, therapist, database_proxy):
     database_proxy.is_forwarding.clear()
     response = await api.get("/health")
