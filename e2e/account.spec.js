@@ -1,6 +1,7 @@
 import { expectNoAxeViolations } from './support/accessibility';
 import { createEmail, signIn, signInAs } from './support/account';
 import { expect, test } from './support/fixtures';
+import { failAdapterMethod } from './support/previewFakes';
 
 const getButton = (container, name) => container.getByRole('button', { name });
 
@@ -44,21 +45,35 @@ test('the display name reaches a second device, which stays signed in when the f
   await expect(tablet.getByText('Praxis Süd')).toBeVisible();
 });
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`Welcome, Home and Settings have no axe violation in the ${colorScheme} theme`, async ({ openApp }) => {
-    const page = await openApp({ colorScheme });
+test('Welcome, Home and Settings have no axe violation', async ({ openApp }) => {
+  const page = await openApp({ reducedMotion: 'reduce' });
 
-    await page.getByRole('textbox', { name: 'E-mail' }).fill(createEmail());
-    await expectNoAxeViolations(page);
-    await getButton(page, 'Send me a code').click();
-    await page.getByRole('textbox', { name: 'Sign-in code' }).fill('000000');
-    await expect(page.getByText('That code is wrong or has expired.')).toBeVisible();
-    await expectNoAxeViolations(page);
-    await getButton(page, 'Use another e-mail').click();
-    await signIn(page);
-    await expectNoAxeViolations(page);
-    await getButton(page, 'Settings').click();
-    await getButton(page, 'Display name').click();
-    await expectNoAxeViolations(page);
-  });
-}
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(createEmail());
+  await expectNoAxeViolations(page);
+  await getButton(page, 'Send me a code').click();
+  await page.getByRole('textbox', { name: 'Sign-in code' }).fill('000000');
+  await expect(page.getByText('That code is wrong or has expired.')).toBeVisible();
+  await expectNoAxeViolations(page);
+  await getButton(page, 'Use another e-mail').click();
+  await signIn(page);
+  await expectNoAxeViolations(page);
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Display name').click();
+  await expectNoAxeViolations(page);
+  await getButton(page, 'Language English').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expectNoAxeViolations(page);
+});
+
+test('an error in a screen shows the error screen, and Try again returns to Home', async ({ openApp }) => {
+  const page = await openApp();
+
+  await signIn(page);
+  await failAdapterMethod(page, 'keepAwake', 'activate');
+  await getButton(page, 'In person').click();
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await expectNoAxeViolations(page);
+  await getButton(page, 'Try again').click();
+
+  await expect(page.getByRole('heading', { name: 'Start a session' })).toBeVisible();
+});

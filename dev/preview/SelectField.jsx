@@ -1,8 +1,8 @@
-export function SelectField({ label, options, onChange }) {
+export function SelectField({ label, options, defaultValue, onChange }) {
   return (
     <label>
       {label}
-      <select onChange={(event) => onChange(event.target.value)}>
+      <select defaultValue={defaultValue} onChange={(event) => onChange(event.target.value)}>
         {options.map((option) => (
           <option key={option}>{option}</option>
         ))}

@@ -8,6 +8,9 @@ const { API_URL = 'http://127.0.0.1:8000', PREVIEW_PORT = '5173', SITE_URL = 'ht
 export default defineConfig(({ mode }) =>
   mergeConfig(createSharedConfig({ name: `preview-${PREVIEW_PORT}`, mode }), {
     root: fileURLToPath(new URL('.', import.meta.url)),
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: fileURLToPath(new URL('reactNativeWeb.jsx', import.meta.url)) }],
+    },
     define: {
       'import.meta.env.API_URL': JSON.stringify(API_URL),
       'import.meta.env.SITE_URL': JSON.stringify(SITE_URL),

@@ -6,3 +6,15 @@ export function callAdapter(page, adapterName, methodName, ...methodArguments) {
     methodArguments,
   });
 }
+
+/** Makes every later call of a preview adapter's method throw. */
+export async function failAdapterMethod(page, adapterName, methodName) {
+  await page.evaluate(
+    (names) => {
+      window.previewAdapters[names.adapterName][names.methodName] = () => {
+        throw new Error(`Simulated failure of ${names.adapterName}.${names.methodName}`);
+      };
+    },
+    { adapterName, methodName },
+  );
+}
