@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { io } from 'socket.io-client';
@@ -6,7 +6,7 @@ import { io } from 'socket.io-client';
 import { createTherapistSession } from '@/realtime/therapistSession';
 
 import { createFakeRelay } from '../fakeRelay';
-import { advanceTime, changeRoute, interruptAudio, pressButton, recordBeeps } from './deviceActions';
+import { advanceTime, changeRoute, emitAudioEvent, interruptAudio, pressButton, recordBeeps } from './deviceActions';
 import { device } from './fakeDevice';
 import { launchApp } from './launchApp';
 
@@ -14,7 +14,7 @@ jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 
 let therapist;
 
-async function startViewerRun(route) {
+async function joinSession(route) {
   const relay = createFakeRelay();
 
   io.mockReturnValueOnce(relay.createSocket('therapist')).mockReturnValueOnce(relay.createSocket('client'));
@@ -27,6 +27,10 @@ async function startViewerRun(route) {
   });
   await pressButton('Join');
   await advanceTime(500);
+}
+
+async function startViewerRun(route) {
+  await joinSession(route);
   await act(async () => therapist.start());
 
   return recordBeeps(1200);
@@ -39,8 +43,39 @@ it('plays on headphones without taking the audio from a video call', async () =>
   expect(device.audioApi).toMatchObject({
     sessionOptions: { category: 'playback', options: ['mixWithOthers'] },
     isObservingInterruptions: Platform.select({ ios: true, android: false }),
-    notification: null,
   });
+});
+
+it("starts Android's foreground service on joining, because a run can start in the background", async () => {
+  await joinSession();
+
+  expect(device.audioApi.notification).toEqual(
+    Platform.select({
+      ios: null,
+      android: { title: 'Evenside', isPlaying: false, controls: new Set(['pause', 'stop']) },
+    }),
+  );
+});
+
+it("treats the button of Android's notification as the client's Pause", async () => {
+  await startViewerRun();
+
+  await emitAudioEvent('playbackNotificationPause');
+  await advanceTime(500);
+
+  expect(therapist.getSnapshot().pauseReason).toBe(Platform.select({ ios: null, android: 'client' }));
+});
+
+it('removes the notification and the observers when the client leaves', async () => {
+  await startViewerRun();
+
+  // This handler's promise settles only when the dialog is answered.
+  fireEvent.press(screen.getByRole('button', { name: /^Leave/ }));
+  await pressButton(/^Leave/);
+  await advanceTime(500);
+
+  expect(device.audioApi).toMatchObject({ notification: null, subscriptions: new Map() });
+  expect(device.audioRoute.isObserving).toBe(false);
 });
 
 it('runs silently without headphones and tells both sides', async () => {

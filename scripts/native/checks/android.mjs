@@ -8,6 +8,7 @@ import { listFiles, listLocales, readJson, readText, resolvePath } from '../repo
 
 const MAIN_DIRECTORY = 'android/app/src/main';
 const AUDIO_API_SOURCES = 'node_modules/react-native-audio-api/android/src/main/java';
+const REACT_NATIVE_SOURCES = 'node_modules/react-native/ReactAndroid/src/main/java';
 
 const { applicationId } = readJson('app.json');
 const buildScript = readText('android/app/build.gradle');
@@ -59,6 +60,14 @@ describe('Android project', () => {
       references.filter((reference) => !definedResources.includes(reference)),
       [],
     );
+  });
+
+  it('enables the pointer events through which a second finger reaches Stop', () => {
+    const [flagsPath] = listFiles(REACT_NATIVE_SOURCES, /^ReactFeatureFlags\.kt$/);
+    const [applicationPath] = listFiles(MAIN_DIRECTORY, /^MainApplication\.kt$/);
+
+    assert.match(readText(flagsPath), /public var dispatchPointerEvents/);
+    assert.match(readText(applicationPath), /ReactFeatureFlags\.dispatchPointerEvents = true/);
   });
 
   it('declares every locale', () => {

@@ -98,11 +98,16 @@ describe('Info.plist', () => {
     assert.deepEqual(entitlements['com.apple.developer.associated-domains'], ['applinks:$(SITE_HOST)']);
   });
 
-  it('requests no permission and no exception from HTTPS', () => {
+  // App Store Connect refuses a binary that links these APIs without a purpose string, even if it never calls them.
+  it('has purpose strings only for the APIs that the storage, audio and share libraries link', () => {
     assert.deepEqual(
-      Object.keys(infoPlist).filter((key) => /UsageDescription$|^NSAppTransportSecurity$/.test(key)),
-      [],
+      Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription')),
+      ['NSFaceIDUsageDescription', 'NSMicrophoneUsageDescription', 'NSPhotoLibraryUsageDescription'],
     );
+  });
+
+  it('has no exception from HTTPS', () => {
+    assert.equal(infoPlist.NSAppTransportSecurity, undefined);
   });
 });
 

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
 
+import app from '../../../app.json';
 import { subscribeToPhoneCalls } from '../../../modules/audio-route';
 import { createLockScreenControls } from './lockScreenControls';
 
@@ -52,14 +53,31 @@ function activateInPerson({ labels, onInterruption, onStop }) {
   };
 }
 
-function activateViewer({ onInterruption }) {
-  // On Android, observing interruptions takes the audio focus from the client's video call.
-  const subscribe = Platform.select({ ios: subscribeToInterruptions, android: subscribeToPhoneCalls });
+function activateIosViewer({ onInterruption }) {
+  return { setIsPlaying() {}, release: subscribeToInterruptions(onInterruption) };
+}
 
-  return { setIsPlaying() {}, release: subscribe(onInterruption) };
+function activateAndroidViewer({ onInterruption, onStop }) {
+  // Observing interruptions would take the audio focus from the client's video call.
+  const unsubscribe = subscribeToPhoneCalls(onInterruption);
+  const lockScreenControls = createLockScreenControls({ title: app.name, onStop });
+
+  // Android 17 silences background audio without a foreground service, which can start only while the app is visible.
+  lockScreenControls.setIsPlaying(false);
+
+  return {
+    setIsPlaying: lockScreenControls.setIsPlaying,
+
+    release() {
+      lockScreenControls.release();
+      unsubscribe();
+    },
+  };
 }
 
 export function createAudioSession() {
+  const activateViewer = Platform.select({ ios: activateIosViewer, android: activateAndroidViewer });
+
   // Options apply asynchronously, so a viewer that set them itself could start first and interrupt a video call.
   setIsMixable(true);
 

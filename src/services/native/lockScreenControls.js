@@ -28,8 +28,8 @@ async function configureControls() {
 }
 
 /**
- * Media controls that can only stop. They appear with the first run and stay until release(); on Android the
- * foreground service runs for as long.
+ * Media controls that can only stop. They appear with the first setIsPlaying() and stay until release(); on Android
+ * the foreground service runs for as long.
  */
 export function createLockScreenControls({ title, onStop }) {
   const subscriptions = [
@@ -41,10 +41,6 @@ export function createLockScreenControls({ title, onStop }) {
 
   return {
     setIsPlaying(isPlaying) {
-      if (!isVisible && !isPlaying) {
-        return;
-      }
-
       // Android reads `state`; iOS reads only `speed`.
       const playback = isPlaying ? { state: 'playing', speed: 1 } : { state: 'paused', speed: 0 };
 
