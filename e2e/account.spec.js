@@ -29,7 +29,7 @@ test('the display name reaches a second device, which stays signed in when the f
   await getButton(phone, 'Display name').click();
   await phone.getByRole('textbox', { name: 'Display name' }).fill('Praxis Süd');
   await getButton(phone, 'Save').click();
-  await expect(phone.getByText('Display name saved.')).toBeVisible();
+  await expect(phone.getByText('Display name saved')).toBeVisible();
   await signInAs(tablet, email);
   await getButton(phone, 'Sign out').click();
 

@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { renderAsync } from '@testing-library/react-native';
+import { renderAsync, waitFor } from '@testing-library/react-native';
 
 import { AppProviders } from '@/AppProviders';
 import { initAppI18n } from '@/i18n/initAppI18n';
@@ -46,6 +46,7 @@ export async function renderWithProviders(
   const { store } = await createTestStore({ adapters, ...signInOptions });
   const navigationRef = createNavigationContainerRef();
   const TestScreen = typeof ui === 'function' ? ui : () => ui;
+  const onTransitionEnd = jest.fn();
 
   await renderAsync(
     <AppProviders adapters={adapters} store={store}>
@@ -53,7 +54,10 @@ export async function renderWithProviders(
         ref={navigationRef}
         initialState={{ routes: [{ name: ROUTES.HOME }, { name: TEST_ROUTE, params }] }}
       >
-        <Stack.Navigator screenOptions={{ animation: 'none', headerShown: false }}>
+        <Stack.Navigator
+          screenListeners={{ transitionEnd: onTransitionEnd }}
+          screenOptions={{ animation: 'none', headerShown: false }}
+        >
           {Object.values(ROUTES).map((name) => (
             <Stack.Screen key={name} component={EmptyScreen} name={name} />
           ))}
@@ -62,6 +66,8 @@ export async function renderWithProviders(
       </NavigationContainer>
     </AppProviders>,
   );
+  // The stack opens its cards two animation frames after it mounts, which must happen inside act().
+  await waitFor(() => expect(onTransitionEnd).toHaveBeenCalled(), { interval: 1 });
 
   return { adapters, fakeApi, navigationRef, store };
 }

@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '@/App';
 
+import '../../web/base.css';
 import '../../web/fonts/fonts.css';
 import { createPreviewAdapters } from './adapters';
 import { PhoneFrame } from './PhoneFrame';

@@ -63,8 +63,11 @@ test('Home: open session and offline', async ({ openApp, signIn, captureState, t
 
   await signIn(page);
   await onlineButton.hover();
+
+  const idleColor = await onlineButton.evaluate((button) => getComputedStyle(button).backgroundColor);
+
   await page.mouse.down();
-  await expect(onlineButton).not.toHaveCSS('opacity', '1');
+  await expect(onlineButton).not.toHaveCSS('background-color', idleColor);
   await captureState(page, 'home-card-pressed');
 
   await page.mouse.up();

@@ -11,13 +11,15 @@ export default defineConfig(baseConfig, {
   testMatch: '*.screens.js',
   globalSetup: '../support/globalSetup.js',
   timeout: 240000,
-  use: { actionTimeout: 20000, deviceScaleFactor: 2 },
+  // Reduced motion keeps a sliding thumb from being captured on its way.
+  use: { actionTimeout: 20000, contextOptions: { reducedMotion: 'reduce' }, deviceScaleFactor: 2 },
+  // Each locale is the code of one of the app's languages.
   projects: [
-    { name: 'en-light', use: { ...PHONE, locale: 'en-US' } },
-    { name: 'en-dark', use: { ...PHONE, locale: 'en-US', colorScheme: 'dark' } },
-    { name: 'de-small', use: { ...SMALL_PHONE, locale: 'de-DE', fontScale: 1.4 } },
-    { name: 'ar-dark', use: { ...PHONE, locale: 'ar-EG', colorScheme: 'dark' } },
-    { name: 'ja-landscape', use: { ...LANDSCAPE_PHONE, locale: 'ja-JP' } },
-    { name: 'ru-tablet', use: { ...TABLET, locale: 'ru-RU' } },
+    { name: 'en-light', use: { ...PHONE, locale: 'en' } },
+    { name: 'en-dark', use: { ...PHONE, locale: 'en', colorScheme: 'dark' } },
+    { name: 'de-small', use: { ...SMALL_PHONE, locale: 'de', fontScale: 1.4 } },
+    { name: 'ar-dark', use: { ...PHONE, locale: 'ar', colorScheme: 'dark' } },
+    { name: 'ja-landscape', use: { ...LANDSCAPE_PHONE, locale: 'ja' } },
+    { name: 'ru-tablet', use: { ...TABLET, locale: 'ru' } },
   ],
 });

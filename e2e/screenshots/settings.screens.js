@@ -49,7 +49,7 @@ test('Settings: sign-out and deletion', async ({ openApp, signIn, captureState, 
 
   await page.route('**/account', (route) => route.abort());
   await dialog.getByRole('button', { name: t('account:settings.deleteAccount') }).click();
-  await waitForText(page, t('errors:api.unreachable'));
+  await waitForText(page, t('account:settings.deleteFailed', { reason: t('errors:api.unreachable') }));
   await expect(dialog).toBeHidden();
   await captureState(page, 'settings-deletion-failed');
 });

@@ -34,7 +34,7 @@ test('Welcome: e-mail step', async ({ openApp, captureState, t }) => {
   await captureState(page, 'welcome-timeout');
 
   await page.route('**/auth/code', (route) => route.abort());
-  await sendButton.click();
+  await getButtonByText(page, t('common:retry')).click();
   await waitForText(page, t('errors:api.unreachable'));
   await captureState(page, 'welcome-unreachable');
 });

@@ -7,9 +7,12 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const TITLE_COLORS = { clear: 'primary', danger: 'onPrimary', outline: 'primary', solid: 'onPrimary' };
+const TITLE_COLORS = { clear: 'primary', danger: 'onPrimary', outline: 'primary', solid: 'onPrimary', surface: 'text' };
 
-/** `color` is a token name that overrides the variant's title color, such as 'onHeader' for a header action. */
+/**
+ * `variant` is a key of TITLE_COLORS; 'surface' is for a button in a Notice. `color` is a token name that overrides the
+ * variant's title color, such as 'onHeader' for a header action.
+ */
 export function Button({
   title,
   icon,
@@ -49,12 +52,13 @@ const useStyles = makeStyles((theme) => ({
     justifyContent: 'center',
     minHeight: CONTROL_HEIGHT,
     minWidth: TOUCH_TARGET_SIZE,
-    paddingHorizontal: Spacing.xl,
+    paddingHorizontal: Spacing.lg,
     paddingVertical: Spacing.sm,
   },
   solid: { backgroundColor: theme.colors.primary },
   danger: { backgroundColor: theme.colors.danger },
   outline: { borderColor: theme.colors.primary, borderWidth: 1 },
+  surface: { backgroundColor: theme.colors.surfaceOnTint, boxShadow: `0 1px 2px ${theme.colors.shadow}` },
   compact: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: Spacing.md, paddingVertical: Spacing.xs },
   title: { flexShrink: 1 },
   compactTitle: { fontSize: 15 },

@@ -5,12 +5,15 @@ import { Radius, Spacing } from '@/theme/layout';
 
 import { Touchable } from './Touchable';
 
-/** With `onPress` the whole card is a button. `isList` removes the padding, for `ListRow` children. */
-export function Card({ isList, style, ...props }) {
+/** With `onPress` the whole card is a button. */
+export function Card({ style, ...props }) {
   const styles = useStyles();
-  const Container = props.onPress ? Touchable : View;
 
-  return <Container style={[styles.card, !isList && styles.padded, style]} {...props} />;
+  if (props.onPress) {
+    return <Touchable pressedStyle={styles.pressed} style={[styles.card, style]} {...props} />;
+  }
+
+  return <View style={[styles.card, style]} {...props} />;
 }
 
 const useStyles = makeStyles((theme) => ({
@@ -18,6 +21,7 @@ const useStyles = makeStyles((theme) => ({
     backgroundColor: theme.colors.surface,
     borderRadius: Radius.card,
     boxShadow: `0 1px 2px ${theme.colors.shadow}`,
+    padding: Spacing.lg,
   },
-  padded: { padding: Spacing.lg },
+  pressed: { backgroundColor: theme.colors.primaryTint },
 }));

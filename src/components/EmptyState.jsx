@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     width: '100%',
   },
   group: { gap: Spacing.sm, maxWidth: '100%' },
-  actions: { marginTop: Spacing.sm },
+  actions: { marginTop: Spacing.sm, minWidth: 200 },
 });

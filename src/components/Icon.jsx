@@ -12,7 +12,7 @@ export const Icon = memo(function Icon({ name, size = 24, color = 'text', isDire
   const { direction } = useLanguage();
 
   return (
-    <View aria-hidden style={isDirectional && direction === 'rtl' && styles.mirrored}>
+    <View aria-hidden style={[{ width: size }, isDirectional && direction === 'rtl' && styles.mirrored]}>
       <IconSet color={theme.colors[color]} name={name} size={size} />
     </View>
   );

@@ -1,14 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { getLanguage, LANGUAGES } from '@/i18n/languages';
 import { IconName } from '@/theme/icons';
+import { Spacing } from '@/theme/layout';
 
-import { Card } from './Card';
 import { Chip } from './Chip';
-import { Icon } from './Icon';
+import { Grid } from './Grid';
+import { LanguageOption } from './LanguageOption';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
+
+// Two columns, which show every language without scrolling on most phones.
+const OPTION_MIN_WIDTH = 150;
 
 /** Opens the language list from a chip on the header, or with `variant="row"` from a settings row. */
 export function LanguagePicker({ value, variant = 'onHeader', onChange }) {
@@ -41,20 +46,24 @@ export function LanguagePicker({ value, variant = 'onHeader', onChange }) {
         />
       )}
       <Sheet isVisible={isOpen} title={t('common:language')} onClose={() => setIsOpen(false)}>
-        <Card isList aria-label={t('common:language')} role="radiogroup">
-          {LANGUAGES.map(({ code, name }) => (
-            <ListRow
-              key={code}
-              accessibilityLanguage={code}
-              aria-checked={code === value}
-              role="radio"
-              title={name}
-              trailing={code === value && <Icon color="primary" name={IconName.checkCircle} />}
-              onPress={() => selectLanguage(code)}
+        <Grid
+          aria-label={t('common:language')}
+          minColumnWidth={OPTION_MIN_WIDTH}
+          role="radiogroup"
+          style={styles.options}
+        >
+          {LANGUAGES.map((language) => (
+            <LanguageOption
+              key={language.code}
+              isSelected={language.code === value}
+              language={language}
+              onPress={() => selectLanguage(language.code)}
             />
           ))}
-        </Card>
+        </Grid>
       </Sheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({ options: { gap: Spacing.sm, paddingTop: Spacing.xs } });

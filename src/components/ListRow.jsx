@@ -1,5 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { makeStyles } from '@rneui/themed';
+import { View } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { IconName } from '@/theme/icons';
 import { Radius, Spacing } from '@/theme/layout';
 
@@ -7,14 +9,16 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A row of a `<Card isList>`. `leading` and `trailing` elements replace the icon and a pressable row's chevron. */
+/** A row of a ListCard. `leading` and `trailing` elements replace the icon and a pressable row's chevron. */
 export function ListRow({ icon, leading, title, subtitle, trailing, isDestructive, style, ...props }) {
+  const isNarrowWindow = useIsNarrowWindow();
+  const styles = useStyles();
   const Container = props.onPress ? Touchable : View;
   const hasChevron = !!props.onPress && trailing === undefined;
 
   return (
-    <Container style={[styles.row, style]} {...props}>
-      {icon ? <Icon color={isDestructive ? 'danger' : 'primary'} name={icon} /> : leading}
+    <Container pressedStyle={props.onPress && styles.pressed} style={[styles.row, style]} {...props}>
+      {!isNarrowWindow && (icon ? <Icon color={isDestructive ? 'danger' : 'primary'} name={icon} /> : leading)}
       <View style={styles.labels}>
         <Text color={isDestructive ? 'danger' : 'text'} variant="label">
           {title}
@@ -30,7 +34,7 @@ export function ListRow({ icon, leading, title, subtitle, trailing, isDestructiv
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((theme) => ({
   row: {
     alignItems: 'center',
     borderRadius: Radius.card,
@@ -41,5 +45,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: Spacing.lg,
     paddingVertical: 11,
   },
+  pressed: { backgroundColor: theme.colors.primaryTint },
   labels: { flex: 1 },
-});
+}));

@@ -2,6 +2,7 @@ import { useTheme } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { STATUS_COLORS } from '@/theme/colors';
 import { IconName } from '@/theme/icons';
 import { Radius, Spacing } from '@/theme/layout';
@@ -26,6 +27,7 @@ export function Notice({
   children,
 }) {
   const { theme } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const { background, foreground } = STATUS_COLORS[variant];
 
   useAnnouncement(isAnnounced && message);
@@ -33,7 +35,7 @@ export function Notice({
   return (
     <View style={[styles.notice, { backgroundColor: theme.colors[background] }, style]}>
       <View style={styles.row}>
-        <Icon color={foreground} name={icon} size={22} />
+        {!isNarrowWindow && <Icon color={foreground} name={icon} size={22} />}
         <Text color={foreground} role={isAnnounced ? 'alert' : undefined} style={styles.message} variant="caption">
           {message}
         </Text>

@@ -42,7 +42,11 @@ export function Screen({
       ) : (
         content
       )}
-      {!!footer && <View style={[columnStyle, styles.footer, bottomStyle]}>{footer}</View>}
+      {!!footer && (
+        <View style={styles.footer}>
+          <View style={[columnStyle, styles.footerContent, bottomStyle]}>{footer}</View>
+        </View>
+      )}
       {!!hero && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
     </KeyboardAvoidingView>
   );
@@ -54,6 +58,7 @@ const useStyles = makeStyles((theme) => ({
   column: { alignSelf: 'center', width: '100%' },
   content: { flexGrow: 1, gap: Spacing.lg, paddingBottom: Spacing.lg, paddingTop: Spacing.lg },
   fixedContent: { flexBasis: 0, flexShrink: 1 },
-  footer: { gap: Spacing.sm, paddingTop: Spacing.sm },
+  footer: { borderTopColor: theme.colors.divider, borderTopWidth: 1 },
+  footerContent: { gap: Spacing.sm, paddingTop: Spacing.md },
   statusBarBackground: { backgroundColor: theme.colors.header, position: 'absolute', top: 0, width: '100%' },
 }));

@@ -23,7 +23,13 @@ export function SoundCheck({ onPlay }) {
     >
       {Object.entries(SIDE_KEYS).map(([side, labelKey]) => (
         <View key={side} style={styles.side}>
-          <Button icon={IconName.earHearing} title={t(labelKey)} variant="outline" onPress={() => onPlay(side)} />
+          <Button
+            icon={IconName.earHearing}
+            style={styles.button}
+            title={t(labelKey)}
+            variant="outline"
+            onPress={() => onPlay(side)}
+          />
         </View>
       ))}
     </View>
@@ -34,4 +40,5 @@ const useStyles = makeStyles({
   row: { flexDirection: 'row', gap: Spacing.md },
   reversed: { flexDirection: 'row-reverse' },
   side: { flex: 1 },
+  button: { flexGrow: 1, paddingHorizontal: Spacing.sm },
 });

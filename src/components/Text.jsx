@@ -1,17 +1,23 @@
 import { useTheme } from '@rneui/themed';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
+import { getLanguage } from '@/i18n/languages';
 import { useLanguage } from '@/i18n/useLanguage';
-import { getFontStyle } from '@/theme/typography';
+import { getFontStyle, getMaxFontScale } from '@/theme/typography';
 
-/** `color` is a token name. `isLtr` keeps timers and credentials left-to-right in Arabic. */
+/**
+ * `color` is a token name. `isLtr` keeps timers and credentials left-to-right in Arabic. `lang` is the code of the
+ * text's language, if that is not the app's.
+ */
 export function Text({ variant = 'body', color = 'text', isCentered, isTabular, isLtr, style, ...props }) {
   const { theme } = useTheme();
-  const { direction, usesSystemFont } = useLanguage();
+  const appLanguage = useLanguage();
+  const { direction, usesSystemFont } = props.lang ? getLanguage(props.lang) : appLanguage;
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         getFontStyle(variant, usesSystemFont),
         { color: theme.colors[color], writingDirection: isLtr ? 'ltr' : direction },

@@ -6,7 +6,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { DirectionView } from '@/i18n/DirectionView';
 import { useLanguage } from '@/i18n/useLanguage';
 import { CONTROL_HEIGHT, Radius, Spacing } from '@/theme/layout';
-import { getFontStyle } from '@/theme/typography';
+import { getFontStyle, getMaxFontScale } from '@/theme/typography';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -56,7 +56,8 @@ export function TextField({
           aria-describedby={message ? messageId : undefined}
           aria-invalid={!!error}
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          cursorColor={theme.colors.primary}
+          maxFontSizeMultiplier={getMaxFontScale('body')}
           placeholderTextColor={theme.colors.textSecondary}
           style={[styles.input, fontStyle, { writingDirection: direction }, inputStyle]}
           onBlur={handleBlur}

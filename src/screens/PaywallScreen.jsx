@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HeroScreen } from '@/components/HeroScreen';
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { Screen } from '@/components/Screen';
 import { EntitlementNotice } from '@/components/subscription/EntitlementNotice';
 import { OfferList } from '@/components/subscription/OfferList';
 import { PaywallActions } from '@/components/subscription/PaywallActions';
@@ -21,11 +21,11 @@ export function PaywallScreen({ navigation }) {
   }, [navigation, paywall.isComplete]);
 
   return (
-    <Screen hero={<PaywallHero onClose={() => navigation.goBack()} />}>
+    <HeroScreen hero={<PaywallHero onClose={() => navigation.goBack()} />}>
       {paywall.isOffline && <OfflineBanner message={t('paywall:notices.offline')} />}
       <EntitlementNotice isOnPaywall />
       <OfferList paywall={paywall} />
       <PaywallActions paywall={paywall} />
-    </Screen>
+    </HeroScreen>
   );
 }

@@ -11,6 +11,7 @@ import { useDeletePreset } from '@/components/presets/useDeletePreset';
 import { usePresetForm } from '@/components/presets/usePresetForm';
 import { Screen } from '@/components/Screen';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { ROUTES } from '@/navigation/routes';
 import { selectPreset } from '@/store/presetsSlice';
 import { IconName } from '@/theme/icons';
@@ -24,6 +25,8 @@ export function PresetEditorScreen({ navigation, route }) {
   const [isFinished, setIsFinished] = useState(false);
   const form = usePresetForm({ initialValues: preset ?? route.params.settings, onSaved: () => setIsFinished(true) });
   const deletePreset = useDeletePreset();
+  // In landscape, a fixed footer and the keyboard would leave no room for a field.
+  const hasFixedFooter = useWindowLayout() === 'phone';
 
   useDiscardConfirmation(form.isDirty && !isFinished);
 
@@ -36,19 +39,21 @@ export function PresetEditorScreen({ navigation, route }) {
 
   const handleDelete = async () => setIsFinished(await deletePreset(preset));
 
+  const saveControls = (
+    <>
+      {!!form.saveErrorMessage && <Notice message={form.saveErrorMessage} variant="danger" />}
+      <Button
+        isDisabled={form.hasFieldErrors}
+        isLoading={form.isSaving || isFinished}
+        title={t('common:save')}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+
   return (
     <Screen
-      footer={
-        <>
-          {!!form.saveErrorMessage && <Notice message={form.saveErrorMessage} variant="danger" />}
-          <Button
-            isDisabled={form.hasFieldErrors}
-            isLoading={form.isSaving || isFinished}
-            title={t('common:save')}
-            onPress={form.submitForm}
-          />
-        </>
-      }
+      footer={hasFixedFooter && saveControls}
       header={
         <Header
           action={
@@ -67,6 +72,7 @@ export function PresetEditorScreen({ navigation, route }) {
       }
     >
       <PresetFields control={form.control} />
+      {!hasFixedFooter && saveControls}
     </Screen>
   );
 }

@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { AppLanguagePicker } from '@/components/account/AppLanguagePicker';
 import { ProfessionalUseNotice } from '@/components/account/ProfessionalUseNotice';
-import { Card } from '@/components/Card';
 import { Header } from '@/components/Header';
+import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
@@ -28,18 +28,18 @@ export function SettingsScreen({ navigation }) {
     <Screen header={<Header title={t('account:settings.title')} onBack={() => navigation.goBack()} />}>
       {isOffline && <OfflineBanner message={t('account:settings.offline')} />}
       <SettingsSection title={t('account:settings.account')}>
-        <Card isList>
+        <ListCard>
           <ListRow icon={IconName.emailOutline} subtitle={account?.email} title={t('account:welcome.email')} />
           <DisplayNameRow displayName={account?.displayName} isDisabled={isOffline} />
           <AppLanguagePicker variant="row" />
-        </Card>
+        </ListCard>
       </SettingsSection>
       <SettingsSection title={t('account:settings.subscription')}>
         <SubscriptionSection />
       </SettingsSection>
       <SettingsSection title={t('account:settings.about')}>
         <ProfessionalUseNotice />
-        <Card isList>
+        <ListCard>
           <ListRow
             icon={IconName.lockOutline}
             title={t('account:settings.privacy')}
@@ -50,7 +50,7 @@ export function SettingsScreen({ navigation }) {
             title={t('account:settings.terms')}
             onPress={() => openLegalPage('terms')}
           />
-        </Card>
+        </ListCard>
       </SettingsSection>
       <AccountActions isOffline={isOffline} />
     </Screen>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { ProfessionalUseNotice } from '@/components/account/ProfessionalUseNotice';
 import { Button } from '@/components/Button';
-import { Screen } from '@/components/Screen';
+import { HeroScreen } from '@/components/HeroScreen';
 import { CodeForm } from '@/components/welcome/CodeForm';
 import { EmailForm } from '@/components/welcome/EmailForm';
 import { WelcomeHero } from '@/components/welcome/WelcomeHero';
@@ -22,7 +22,7 @@ export function WelcomeScreen({ navigation }) {
   }
 
   return (
-    <Screen contentStyle={styles.content} hero={<WelcomeHero isCodeStep={isCodeStep} />}>
+    <HeroScreen contentStyle={styles.content} hero={<WelcomeHero isCodeStep={isCodeStep} />}>
       {isCodeStep ? (
         <CodeForm email={email} onChangeEmail={() => setIsCodeStep(false)} />
       ) : (
@@ -37,7 +37,7 @@ export function WelcomeScreen({ navigation }) {
           />
         </>
       )}
-    </Screen>
+    </HeroScreen>
   );
 }
 

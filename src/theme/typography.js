@@ -19,6 +19,14 @@ const TEXT_VARIANTS = {
   small: { fontSize: 13, fontWeight: '400', lineHeight: 18 },
 };
 
+// As in the system's own type scales, large text grows less, so that a long word still fits a line.
+const MAX_FONT_SCALES = { display: 1.2, title: 1.2, heading: 1.4, subheading: 1.7 };
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+export function getMaxFontScale(variant) {
+  return MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE;
+}
+
 export function getFontStyle(variant, usesSystemFont) {
   const { fontWeight, ...metrics } = TEXT_VARIANTS[variant];
 

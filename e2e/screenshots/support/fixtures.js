@@ -21,7 +21,7 @@ export const test = baseTest.extend({
 
   /** i18next's `t` in the configuration's language. */
   async t({ locale }, use) {
-    await use(await createTranslator(new Intl.Locale(locale).language));
+    await use(await createTranslator(locale));
   },
 
   /** Gives the preview the configuration's font scale and safe area. A browser gives the site neither. */

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Wordmark } from '@/components/account/Wordmark';
-import { Header } from '@/components/Header';
+import { Ripples } from '@/components/Ripples';
 import { EntitlementChip } from '@/components/subscription/EntitlementChip';
 import { Text } from '@/components/Text';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { selectAccount } from '@/store/accountSlice';
 import { Spacing } from '@/theme/layout';
 
-export const HOME_MAX_WIDTH = 760;
+export const HOME_MAX_WIDTH = 720;
 
 export function HomeHero() {
   const { t } = useTranslation();
@@ -18,38 +18,36 @@ export function HomeHero() {
   const isShortWindow = useIsShortWindow();
 
   return (
-    <Header>
+    <>
+      <Ripples edge="end" />
       <View style={[styles.hero, isShortWindow && styles.shortHero]}>
-        <View style={styles.topRow}>
-          <Wordmark />
-          {!!displayName && (
-            <Text color="onHeaderSecondary" numberOfLines={1} style={styles.displayName} variant="caption">
-              {displayName}
-            </Text>
-          )}
-        </View>
+        <Wordmark />
         <View style={styles.titleGroup}>
-          <Text color="onHeader" role="heading" variant={isShortWindow ? 'heading' : 'title'}>
-            {t('account:home.title')}
-          </Text>
+          <View style={styles.titles}>
+            {!!displayName && <Text color="onHeaderSecondary">{displayName}</Text>}
+            <Text color="onHeader" role="heading" variant={isShortWindow ? 'heading' : 'title'}>
+              {t('account:home.title')}
+            </Text>
+          </View>
           <EntitlementChip />
         </View>
       </View>
-    </Header>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   hero: {
     alignSelf: 'center',
+    flexGrow: 1,
     gap: Spacing.xxl,
-    maxWidth: HOME_MAX_WIDTH + 2 * Spacing.lg,
+    justifyContent: 'space-between',
+    maxWidth: HOME_MAX_WIDTH + 2 * Spacing.xl,
     padding: Spacing.xl,
     paddingBottom: Spacing.xxl,
     width: '100%',
   },
   shortHero: { gap: Spacing.md, paddingBottom: Spacing.lg, paddingTop: Spacing.lg },
-  topRow: { alignItems: 'center', flexDirection: 'row', gap: Spacing.lg, justifyContent: 'space-between' },
-  displayName: { flexShrink: 1 },
   titleGroup: { alignItems: 'flex-start', gap: Spacing.sm },
+  titles: { alignSelf: 'stretch' },
 });

@@ -20,6 +20,5 @@ export function ShortcutCard({ icon, title, description, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  // Two cards share a row if their text fits. Otherwise each takes a row of its own.
-  card: { flexGrow: 1, flexShrink: 1, gap: Spacing.xs, minWidth: '47%' },
+  card: { flexGrow: 1, gap: Spacing.xs },
 });

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { RequestErrorNotice } from '@/components/account/RequestErrorNotice';
-import { Card } from '@/components/Card';
+import { Button } from '@/components/Button';
+import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
 import { Spinner } from '@/components/Spinner';
 import { requestConfirmation } from '@/confirm/requestConfirmation';
+import { getApiErrorMessage } from '@/errors/getApiErrorMessage';
+import { isRetryableError } from '@/errors/isRetryableError';
 import { useDeleteAccountMutation } from '@/store/api/accountApi';
 import { signOut } from '@/store/api/authApi';
 import { IconName } from '@/theme/icons';
@@ -51,8 +54,14 @@ export function AccountActions({ isOffline }) {
 
   return (
     <>
-      {error && <RequestErrorNotice error={error} onRetry={deleteAccount} />}
-      <Card isList>
+      {error && (
+        <Notice message={t('account:settings.deleteFailed', { reason: getApiErrorMessage(t, error) })} variant="danger">
+          {isRetryableError(error) && (
+            <Button isCompact title={t('common:retry')} variant="surface" onPress={deleteAccount} />
+          )}
+        </Notice>
+      )}
+      <ListCard>
         <ListRow
           icon={IconName.logout}
           isDisabled={isDeleting}
@@ -68,7 +77,7 @@ export function AccountActions({ isOffline }) {
           trailing={isDeleting && <Spinner color="danger" size="small" />}
           onPress={confirmDeletion}
         />
-      </Card>
+      </ListCard>
     </>
   );
 }

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RequestErrorNotice } from '@/components/account/RequestErrorNotice';
+import { SubmitButton } from '@/components/account/SubmitButton';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
+import { Grid } from '@/components/Grid';
 import { DISPLAY_NAME_MAX_LENGTH, displayNameSchema } from '@/forms/accountSchemas';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useUpdateAccountMutation } from '@/store/api/accountApi';
@@ -46,17 +48,15 @@ export function DisplayNameForm({ displayName, onClose }) {
         name="displayName"
         onSubmitEditing={submitForm}
       />
-      {error && <RequestErrorNotice error={error} onRetry={submitForm} />}
-      <View style={styles.buttons}>
-        <Button isCompact style={styles.button} title={t('common:cancel')} variant="outline" onPress={onClose} />
-        <Button isCompact isLoading={isLoading} style={styles.button} title={t('common:save')} onPress={submitForm} />
-      </View>
+      {error && <RequestErrorNotice error={error} />}
+      <Grid minColumnWidth={120}>
+        <Button isCompact title={t('common:cancel')} variant="outline" onPress={onClose} />
+        <SubmitButton isCompact error={error} isLoading={isLoading} title={t('common:save')} onPress={submitForm} />
+      </Grid>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   form: { gap: Spacing.md, paddingHorizontal: Spacing.lg, paddingVertical: Spacing.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.md },
-  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -30,7 +30,7 @@ export function EntitlementNotice({ isOnPaywall = false }) {
           isCompact
           isLoading={isRefreshing}
           title={t('common:tryAgain')}
-          variant="outline"
+          variant="surface"
           onPress={() => dispatch(syncEntitlement())}
         />
       </Notice>

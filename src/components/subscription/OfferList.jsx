@@ -39,7 +39,7 @@ export function OfferList({ paywall }) {
       )}
       {paywall.isStoreUnavailable && (
         <Notice icon={IconName.storeOffOutline} message={t('errors:api.storeUnavailable')} variant="warning">
-          <Button isCompact title={t('common:retry')} variant="outline" onPress={paywall.reloadOffers} />
+          <Button isCompact title={t('common:retry')} variant="surface" onPress={paywall.reloadOffers} />
         </Notice>
       )}
     </View>

@@ -19,15 +19,15 @@ export function PaywallActions({ paywall }) {
       {!!failure && <PurchaseFailureNotice failure={failure} />}
       {!!selectedOffer && (
         <>
+          <Text isCentered color="textSecondary" variant="small">
+            {t(PLAN_TEXT_KEYS[selectedOffer.planId].terms, { price: selectedOffer.price })}
+          </Text>
           <Button
             isDisabled={!paywall.canActivate}
             isLoading={pendingAction === 'activate'}
             title={t(PLAN_TEXT_KEYS[selectedOffer.planId].action)}
             onPress={paywall.activateSelectedPlan}
           />
-          <Text isCentered color="textSecondary" variant="small">
-            {t(PLAN_TEXT_KEYS[selectedOffer.planId].terms, { price: selectedOffer.price })}
-          </Text>
         </>
       )}
       <View style={styles.links}>

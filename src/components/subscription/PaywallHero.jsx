@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Header } from '@/components/Header';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { Ripples } from '@/components/Ripples';
 import { Text } from '@/components/Text';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { IconName } from '@/theme/icons';
 import { FORM_MAX_WIDTH, Spacing } from '@/theme/layout';
 
@@ -12,9 +13,11 @@ const BENEFIT_KEYS = ['paywall:benefits.sessions', 'paywall:benefits.clients', '
 
 export function PaywallHero({ onClose }) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
 
   return (
-    <Header>
+    <>
+      <Ripples edge="end" />
       <View style={styles.hero}>
         <IconButton
           color="onHeader"
@@ -23,7 +26,7 @@ export function PaywallHero({ onClose }) {
           style={styles.close}
           onPress={onClose}
         />
-        <Text color="onHeader" role="heading" style={styles.title} variant="title">
+        <Text color="onHeader" role="heading" style={styles.title} variant={isShortWindow ? 'heading' : 'title'}>
           {t('paywall:title')}
         </Text>
         {BENEFIT_KEYS.map((benefitKey) => (
@@ -35,21 +38,22 @@ export function PaywallHero({ onClose }) {
           </View>
         ))}
       </View>
-    </Header>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   hero: {
     alignSelf: 'center',
+    flexGrow: 1,
     gap: Spacing.sm,
-    maxWidth: FORM_MAX_WIDTH + 2 * Spacing.lg,
+    maxWidth: FORM_MAX_WIDTH + 2 * Spacing.xl,
     padding: Spacing.xl,
     paddingTop: Spacing.xs,
     width: '100%',
   },
   close: { marginBottom: -Spacing.xs, marginStart: -Spacing.md },
-  title: { marginBottom: Spacing.xs },
+  title: { marginBottom: Spacing.xs, marginTop: 'auto' },
   benefit: { alignItems: 'center', flexDirection: 'row', gap: Spacing.sm },
   benefitText: { flexShrink: 1 },
 });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
@@ -32,7 +32,7 @@ export function SubscriptionSection() {
   const store = STORES[entitlement?.billingPlatform];
 
   return (
-    <Card isList>
+    <ListCard>
       <ListRow
         icon={icon}
         subtitle={
@@ -56,6 +56,6 @@ export function SubscriptionSection() {
           onPress={() => openUrl(store.url)}
         />
       )}
-    </Card>
+    </ListCard>
   );
 }

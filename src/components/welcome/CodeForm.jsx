@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RequestErrorNotice } from '@/components/account/RequestErrorNotice';
+import { SubmitButton } from '@/components/account/SubmitButton';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { Text } from '@/components/Text';
@@ -13,6 +14,8 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useVerifySignInCodeMutation } from '@/store/api/authApi';
 import { Spacing } from '@/theme/layout';
+
+const CODE_PLACEHOLDER = '–'.repeat(SIGN_IN_CODE_LENGTH);
 
 export function CodeForm({ email, onChangeEmail }) {
   const { t } = useTranslation();
@@ -72,12 +75,13 @@ export function CodeForm({ email, onChangeEmail }) {
         inputStyle={styles.code}
         label={t('account:welcome.code')}
         name="code"
+        placeholder={CODE_PLACEHOLDER}
         onChangeText={handleChangeText}
         onSubmitEditing={submitForm}
       />
-      {error && error.errorCode !== 'invalid_code' && <RequestErrorNotice error={error} onRetry={submitForm} />}
+      {error && error.errorCode !== 'invalid_code' && <RequestErrorNotice error={error} />}
       <View style={styles.group}>
-        <Button isLoading={isSigningIn} title={t('account:welcome.signIn')} onPress={submitForm} />
+        <SubmitButton error={error} isLoading={isSigningIn} title={t('account:welcome.signIn')} onPress={submitForm} />
         <ResendCodeButton email={email} onCodeSent={() => handleChangeText('')} />
         <Button isCompact title={t('account:welcome.changeEmail')} variant="clear" onPress={onChangeEmail} />
       </View>

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RequestErrorNotice } from '@/components/account/RequestErrorNotice';
+import { SubmitButton } from '@/components/account/SubmitButton';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { emailSchema } from '@/forms/accountSchemas';
@@ -47,18 +48,18 @@ export function EmailForm({ initialEmail, onCodeSent }) {
         onSubmitEditing={isLoading ? undefined : submitForm}
       />
       {error && error.errorCode !== 'validation_error' && (
-        <RequestErrorNotice error={error} onRetry={submitForm}>
+        <RequestErrorNotice error={error}>
           {CODE_POSSIBLY_SENT_ERROR_CODES.includes(error.errorCode) && (
             <Button
               isCompact
               title={t('account:welcome.enterExistingCode')}
-              variant="outline"
+              variant="surface"
               onPress={() => onCodeSent(originalArgs.email)}
             />
           )}
         </RequestErrorNotice>
       )}
-      <Button isLoading={isLoading} title={t('account:welcome.sendCode')} onPress={submitForm} />
+      <SubmitButton error={error} isLoading={isLoading} title={t('account:welcome.sendCode')} onPress={submitForm} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RequestErrorNotice } from '@/components/account/RequestErrorNotice';
-import { Button } from '@/components/Button';
+import { SubmitButton } from '@/components/account/SubmitButton';
 import { Text } from '@/components/Text';
 import { useRemainingSeconds } from '@/hooks/useRemainingTime';
 import { formatDuration } from '@/i18n/format';
@@ -43,9 +43,10 @@ export function ResendCodeButton({ email, onCodeSent }) {
 
   return (
     <>
-      {error && <RequestErrorNotice error={error} onRetry={resendCode} />}
-      <Button
+      {error && <RequestErrorNotice error={error} />}
+      <SubmitButton
         isCompact
+        error={error}
         isLoading={isLoading}
         title={t('account:welcome.resend')}
         variant="clear"

@@ -3,22 +3,26 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppLanguagePicker } from '@/components/account/AppLanguagePicker';
 import { Wordmark } from '@/components/account/Wordmark';
-import { Header } from '@/components/Header';
 import { Logo } from '@/components/Logo';
+import { Ripples } from '@/components/Ripples';
 import { Text } from '@/components/Text';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { Spacing } from '@/theme/layout';
 
-/** Collapses to one row whenever the form needs the space. */
+/** On an upright phone it collapses to one row whenever the form needs the space. */
 export function WelcomeHero({ isCodeStep }) {
   const { t } = useTranslation();
+  const layout = useWindowLayout();
   const isShortWindow = useIsShortWindow();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isCollapsed = isCodeStep || isKeyboardVisible || isShortWindow;
+  const isCollapsed = layout === 'phone' && (isCodeStep || isKeyboardVisible || isShortWindow);
 
   return (
-    <Header>
+    <>
+      {!isCollapsed && <Ripples edge="start" />}
+      {!isCollapsed && <Ripples edge="end" />}
       <View style={styles.bar}>
         <View>{isCollapsed && <Wordmark />}</View>
         <AppLanguagePicker />
@@ -26,7 +30,7 @@ export function WelcomeHero({ isCodeStep }) {
       {!isCollapsed && (
         <View style={styles.brand}>
           <Logo />
-          <Text isCentered color="onHeader" role="heading" style={styles.name} variant="display">
+          <Text isCentered color="onHeader" lang="en" role="heading" style={styles.name} variant="display">
             {t('common:appName')}
           </Text>
           <Text isCentered color="onHeaderSecondary">
@@ -34,7 +38,7 @@ export function WelcomeHero({ isCodeStep }) {
           </Text>
         </View>
       )}
-    </Header>
+    </>
   );
 }
 
@@ -48,6 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: Spacing.lg,
     paddingVertical: Spacing.md,
   },
-  brand: { alignItems: 'center', paddingBottom: 56, paddingHorizontal: Spacing.xl, paddingTop: Spacing.xl },
+  brand: { alignItems: 'center', flexGrow: 1, justifyContent: 'center', padding: Spacing.xl, paddingBottom: 56 },
   name: { marginTop: Spacing.xl },
 });

@@ -1,0 +1,42 @@
+import { makeStyles } from '@rneui/themed';
+
+import { IconName } from '@/theme/icons';
+import { CONTROL_HEIGHT, Radius, Spacing } from '@/theme/layout';
+
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function LanguageOption({ language, isSelected, onPress }) {
+  const styles = useStyles();
+
+  return (
+    <Card
+      accessibilityLanguage={language.code}
+      aria-checked={isSelected}
+      role="radio"
+      style={[styles.option, isSelected && styles.selected]}
+      onPress={onPress}
+    >
+      <Text lang={language.code} style={styles.name} variant="label">
+        {language.name}
+      </Text>
+      {isSelected && <Icon color="primary" name={IconName.checkCircle} size={20} />}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  option: {
+    alignItems: 'center',
+    borderColor: theme.colors.surface,
+    borderRadius: Radius.control,
+    borderWidth: 2,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    minHeight: CONTROL_HEIGHT,
+    padding: Spacing.md,
+  },
+  selected: { borderColor: theme.colors.primary },
+  name: { flexShrink: 1 },
+}));

@@ -1,0 +1,24 @@
+/* What the site and the preview share, and React Native styles cannot express. */
+
+/* The gap takes the page's color, so that the ring is visible on the header and on a solid button too. */
+:focus-visible:where(:not(input, [role='dialog'])) {
+  outline: 2px solid #0f5c63;
+  outline-offset: 2px;
+  box-shadow: 0 0 0 2px #f6f4ef;
+}
+
+@media (prefers-color-scheme: dark) {
+  :focus-visible:where(:not(input, [role='dialog'])) {
+    outline-color: #7fd1cb;
+    box-shadow: 0 0 0 2px #0d1719;
+  }
+}
+
+::selection {
+  background: #7fd1cb66;
+}
+
+/* Korean has spaces, but by default a browser wraps it between any two syllables. */
+:lang(ko) {
+  word-break: keep-all;
+}
