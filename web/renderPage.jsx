@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 
 import { createBrowserAdapters } from './adapters';
+import './base.css';
 import './fonts/fonts.css';
 import { initSiteLanguage } from './language';
 import { Site } from './Site';

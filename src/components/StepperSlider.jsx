@@ -15,14 +15,16 @@ export function StepperSlider({ label, hint, min, max, value, onChange }) {
         <View style={styles.labels}>
           <Text variant="label">{label}</Text>
           {!!hint && (
-            <Text color="textSecondary" variant="caption">
+            <Text isTabular color="textSecondary" variant="caption">
               {hint}
             </Text>
           )}
         </View>
-        <Text color="primary" variant="subheading">
-          {value}
-        </Text>
+        <View style={styles.value}>
+          <Text isTabular color="primary" variant="subheading">
+            {value}
+          </Text>
+        </View>
       </View>
       <Stepper {...controlProps}>
         <Slider {...controlProps} />
@@ -34,4 +36,6 @@ export function StepperSlider({ label, hint, min, max, value, onChange }) {
 const styles = StyleSheet.create({
   titleRow: { alignItems: 'flex-end', flexDirection: 'row', gap: Spacing.sm, marginBottom: 2 },
   labels: { alignItems: 'baseline', columnGap: 6, flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  // Wide enough for two digits, so that a new value cannot rewrap the labels and move the buttons.
+  value: { alignItems: 'flex-end', minWidth: 32 },
 });

@@ -2,7 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { cancelConfirmation, requestConfirmation } from '@/confirm/requestConfirmation';
+import { requestEndConfirmation } from '@/components/session/requestEndConfirmation';
+import { cancelConfirmation } from '@/confirm/requestConfirmation';
 
 /**
  * Makes every way out of a session screen (End, Back, Android's back button) stop the run and then ask.
@@ -40,12 +41,7 @@ export function useEndConfirmation({ session, message, onEnd }) {
 
     let isCurrentRequest = true;
 
-    requestConfirmation({
-      title: t('session:end.title'),
-      message,
-      confirmLabel: t('session:end.confirm'),
-      isDestructive: true,
-    }).then((isConfirmed) => isCurrentRequest && handleAnswer(isConfirmed));
+    requestEndConfirmation(t, message).then((isConfirmed) => isCurrentRequest && handleAnswer(isConfirmed));
 
     return () => {
       isCurrentRequest = false;

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { ROUTES } from '@/navigation/routes';
@@ -142,7 +142,7 @@ describe('audio output', () => {
   it('does not claim headphones for an unknown output', async () => {
     await renderSession({ outputType: 'unknown' });
 
-    expect(screen.getByTestId('session-status')).toHaveTextContent('Use headphones');
+    expect(within(screen.getByTestId('session-status')).getByText('Use headphones')).toBeOnTheScreen();
   });
 
   it('warns about mono output', async () => {

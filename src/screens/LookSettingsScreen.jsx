@@ -11,7 +11,7 @@ import { FORM_MAX_WIDTH, Radius, Spacing } from '@/theme/layout';
  * Shows `preview` alone, or while `isOpen` as a card beside the settings in `children`. The preview is the Viewer's own
  * canvas and stays mounted, so opening the settings neither hides nor restarts a running stimulus.
  */
-export function LookSettingsScreen({ isOpen, preview, children, onClose }) {
+export function LookSettingsScreen({ isOpen, preview, pauseButton, children, onClose }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -33,7 +33,10 @@ export function LookSettingsScreen({ isOpen, preview, children, onClose }) {
             <ScrollView contentContainerStyle={styles.settingsContent} style={styles.scrollView}>
               {children}
             </ScrollView>
-            <Button title={t('common:done')} onPress={onClose} />
+            <View style={styles.actions}>
+              {pauseButton}
+              <Button style={styles.doneButton} title={t('common:done')} onPress={onClose} />
+            </View>
           </View>
         )}
       </View>
@@ -53,4 +56,6 @@ const useStyles = makeStyles((theme) => ({
   landscapeSettings: { maxWidth: '50%', width: 358 },
   scrollView: { borderRadius: Radius.card },
   settingsContent: { gap: Spacing.md },
+  actions: { flexDirection: 'row', gap: Spacing.md },
+  doneButton: { flexGrow: 1 },
 }));

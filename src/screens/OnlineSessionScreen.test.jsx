@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { ROUTES } from '@/navigation/routes';
@@ -73,7 +73,7 @@ describe('panel', () => {
   ])('shows the status of %j as "%s"', async (snapshot, expectedStatus) => {
     await renderOnlineSession({ snapshot });
 
-    expect(screen.getByTestId('session-status')).toHaveTextContent(expectedStatus);
+    expect(within(screen.getByTestId('session-status')).getByText(expectedStatus)).toBeOnTheScreen();
   });
 
   it('disables Start, with the reason, until a client has joined', async () => {

@@ -2,9 +2,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 
-import { Card } from '@/components/Card';
 import { LanguagePicker } from '@/components/LanguagePicker';
+import { ListCard } from '@/components/ListCard';
 import { LookControls } from '@/components/viewer/LookControls';
+import { PauseButton } from '@/components/viewer/PauseButton';
 import { SoundCheckCard } from '@/components/viewer/SoundCheckCard';
 import { ViewerCanvas } from '@/components/viewer/ViewerCanvas';
 import { ViewerOverlay } from '@/components/viewer/ViewerOverlay';
@@ -80,13 +81,18 @@ export function ViewerScreen({ session, storedLook, rejoin, Actions, onClose, on
   );
 
   return (
-    <LookSettingsScreen isOpen={isLookOpen} preview={canvas} onClose={closeLook}>
+    <LookSettingsScreen
+      isOpen={isLookOpen}
+      pauseButton={state.canPause && <PauseButton session={session} state={state} />}
+      preview={canvas}
+      onClose={closeLook}
+    >
       <LookControls hasSaveFailed={hasSaveFailed} look={look} onChange={setLook} />
-      <SoundCheckCard session={session} />
+      {!isRunning && <SoundCheckCard session={session} />}
       {!isRunning && (
-        <Card isList>
+        <ListCard>
           <LanguagePicker value={i18n.language} variant="row" onChange={onLanguageChange} />
-        </Card>
+        </ListCard>
       )}
     </LookSettingsScreen>
   );

@@ -47,13 +47,19 @@ it.each([
 });
 
 it.each([
-  ['noHeadphones', 'Connect headphones to hear the sound.'],
-  ['mono', /^Both ears hear the same sound/],
-])('explains the audio status %s beside the stimulus', async (audioStatus, expectedText) => {
-  await renderViewer({ ...PLAYING, audioStatus });
+  ['noHeadphones', 'Connect headphones to hear the sound.', 'playing'],
+  ['mono', /^Both ears hear the same sound/, 'stopped'],
+])('explains the audio status %s beside the stimulus', async (audioStatus, expectedText, phase) => {
+  await renderViewer({ audioStatus, phase });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(screen.getByTestId('stimulus')).toBeVisible();
+});
+
+it('hides the mono notice during a set', async () => {
+  await renderViewer({ ...PLAYING, audioStatus: 'mono' });
+
+  expect(screen.queryByText(/^Both ears hear the same sound/)).toBeNull();
 });
 
 it('unlocks blocked audio in a tap', async () => {

@@ -13,5 +13,9 @@ export function ToolPage() {
     setInitialLook((await loadLook()) ?? DEFAULT_LOOK);
   }
 
-  return initialLook ? <FreeTool initialLook={initialLook} /> : <ToolNotice onAccept={openTool} />;
+  return initialLook ? (
+    <FreeTool initialLook={initialLook} onEnd={() => setInitialLook(null)} />
+  ) : (
+    <ToolNotice onAccept={openTool} />
+  );
 }

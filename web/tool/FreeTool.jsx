@@ -2,6 +2,7 @@ import { makeStyles } from '@rneui/themed';
 import { useWindowDimensions, View } from 'react-native';
 
 import { LookControls } from '@/components/viewer/LookControls';
+import { SoundOnlyLabel } from '@/components/viewer/SoundOnlyLabel';
 import { ViewerCanvas } from '@/components/viewer/ViewerCanvas';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useLocalSession } from '@/hooks/useLocalSession';
@@ -14,7 +15,7 @@ import { ToolOverlay } from './ToolOverlay';
 import { ToolPanel } from './ToolPanel';
 import { useToolShortcuts } from './useToolShortcuts';
 
-function ToolLayout({ session, initialLook }) {
+function ToolLayout({ session, initialLook, onEnd }) {
   const { settings } = useSessionSnapshot(session);
   const { look, setLook, hasSaveFailed } = useLook(initialLook);
   const { isFullScreen, toggleFullScreen } = useFullScreen();
@@ -28,7 +29,13 @@ function ToolLayout({ session, initialLook }) {
   return (
     <View style={[styles.tool, isLandscape && styles.landscapeTool]}>
       <ViewerCanvas isStimulusVisible={isStimulusEnabled(settings)} look={look} session={session}>
-        <ToolOverlay isFullScreen={isFullScreen} session={session} onToggleFullScreen={toggleFullScreen} />
+        {!isStimulusEnabled(settings) && <SoundOnlyLabel color="primary" />}
+        <ToolOverlay
+          isFullScreen={isFullScreen}
+          session={session}
+          onEnd={onEnd}
+          onToggleFullScreen={toggleFullScreen}
+        />
       </ViewerCanvas>
       {!isFullScreen && (
         <View style={isLandscape ? styles.landscapePanel : styles.portraitPanel}>
@@ -41,15 +48,15 @@ function ToolLayout({ session, initialLook }) {
   );
 }
 
-export function FreeTool({ initialLook }) {
+export function FreeTool(props) {
   const session = useLocalSession();
 
-  return session && <ToolLayout initialLook={initialLook} session={session} />;
+  return session && <ToolLayout {...props} session={session} />;
 }
 
 const useStyles = makeStyles((theme) => ({
   tool: { backgroundColor: theme.colors.background, flex: 1 },
   landscapeTool: { flexDirection: 'row' },
   landscapePanel: { maxWidth: '50%', width: 390 },
-  portraitPanel: { flex: 3.2 },
+  portraitPanel: { flex: 3.2, maxHeight: 680 },
 }));

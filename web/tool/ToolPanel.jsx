@@ -29,10 +29,9 @@ export function ToolPanel({ session, isLandscape, children }) {
       <ScrollView>
         {isShortWindow && counters}
         <View style={[styles.controls, columnStyle]}>
-          <SessionControls hasLight session={session}>
-            {children}
-            <SoundCheckCard session={session} />
-          </SessionControls>
+          <SessionControls hasLight session={session} />
+          {children}
+          <SoundCheckCard session={session} />
         </View>
       </ScrollView>
       <View style={[styles.footer, columnStyle, { paddingBottom: Math.max(insets.bottom, Spacing.lg) }]}>
@@ -45,6 +44,6 @@ export function ToolPanel({ session, isLandscape, children }) {
 const useStyles = makeStyles((theme) => ({
   counters: { paddingBottom: Spacing.md, paddingTop: Spacing.md },
   landscapeCounters: { borderBottomEndRadius: 0, borderBottomStartRadius: 0 },
-  controls: { paddingVertical: Spacing.lg },
+  controls: { gap: Spacing.md, paddingVertical: Spacing.lg },
   footer: { borderColor: theme.colors.divider, borderTopWidth: 1 },
 }));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Header } from '@/components/Header';
 import { LanguagePicker } from '@/components/LanguagePicker';
 import { Logo } from '@/components/Logo';
+import { Ripples } from '@/components/Ripples';
 import { Text } from '@/components/Text';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
@@ -26,6 +27,8 @@ export function BrandHero({ title, subtitle, onBack, onLanguageChange }) {
 
   return (
     <Header action={languagePicker} onBack={onBack}>
+      {!isCompact && <Ripples edge="start" />}
+      {!isCompact && <Ripples edge="end" />}
       <View style={[styles.content, isCompact && styles.compactContent]}>
         {!isCompact && (
           <View style={styles.logo}>

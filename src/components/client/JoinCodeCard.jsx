@@ -19,7 +19,7 @@ export function JoinCodeCard({ joinCode }) {
         <Text color="textSecondary" variant="caption">
           {t('client:join.linkCode')}
         </Text>
-        <Text isLtr style={styles.code} variant="heading">
+        <Text isLtr maxFontSizeMultiplier={1.1} style={styles.code} variant="heading">
           {joinCode}
         </Text>
       </View>

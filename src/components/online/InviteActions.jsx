@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Grid } from '@/components/Grid';
 import { Notice } from '@/components/Notice';
 import { getInvitationText } from '@/components/online/invitation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -11,6 +12,7 @@ import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 const COPIED_DURATION_MS = 2500;
+const BUTTON_MIN_WIDTH = 140;
 
 /** Share and Copy. Their result appears in place, because a sheet would hide a toast. */
 export function InviteActions({ details }) {
@@ -51,23 +53,16 @@ export function InviteActions({ details }) {
 
   return (
     <>
-      <View style={styles.row}>
-        <Button
-          isCompact
-          icon={IconName.shareVariant}
-          style={styles.button}
-          title={t('online:invite.share')}
-          onPress={shareInvitation}
-        />
+      <Grid minColumnWidth={BUTTON_MIN_WIDTH} style={styles.row}>
+        <Button isCompact icon={IconName.shareVariant} title={t('online:invite.share')} onPress={shareInvitation} />
         <Button
           isCompact
           icon={isCopied ? IconName.check : IconName.contentCopy}
-          style={styles.button}
           title={isCopied ? t('online:invite.copied') : t('online:invite.copy')}
           variant="outline"
           onPress={copyInvitation}
         />
-      </View>
+      </Grid>
       {outcome === 'shareFailed' && <Notice message={t('online:invite.shareFailed')} variant="danger" />}
       {outcome === 'copyFailed' && <Notice message={t('online:invite.copyFailed')} variant="danger" />}
     </>
@@ -75,6 +70,5 @@ export function InviteActions({ details }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.md, marginVertical: Spacing.xs },
-  button: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
+  row: { marginVertical: Spacing.xs },
 });

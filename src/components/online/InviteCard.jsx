@@ -59,6 +59,7 @@ const useStyles = makeStyles((theme) => ({
     columnGap: Spacing.lg,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'center',
     rowGap: Spacing.md,
   },
   column: { flexBasis: 300, flexGrow: 1, maxWidth: '100%' },

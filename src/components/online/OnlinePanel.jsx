@@ -21,7 +21,7 @@ const EXPIRY_WARNING_MINUTES = 30;
 export function OnlinePanel({ onlineSession, session }) {
   const { t } = useTranslation();
   const snapshot = useSessionSnapshot(session);
-  const { isCompact, previewHeight } = useSessionLayout();
+  const { previewHeight } = useSessionLayout();
   const joinDetails = useJoinDetails(onlineSession);
 
   useKeepAwake();
@@ -32,11 +32,9 @@ export function OnlinePanel({ onlineSession, session }) {
 
   return (
     <SessionLayout
-      actionChip={
-        !isInviting && <JoinDetailsButton {...joinDetails} isCompact={isCompact} isDisabled={isRunInProgress} />
-      }
       getMessage={getOnlineRunMessage}
       hasCounters={!isInviting || run !== null}
+      renderActionChip={isInviting ? null : (chipProps) => <JoinDetailsButton {...joinDetails} {...chipProps} />}
       session={session}
       status={getClientStatus(snapshot)}
       title={t('online:title')}
@@ -61,9 +59,8 @@ export function OnlinePanel({ onlineSession, session }) {
       ) : (
         <StimulusPreview height={previewHeight} session={session} settings={settings} />
       )}
-      <SessionControls hasLight session={session}>
-        <SessionActions session={session} />
-      </SessionControls>
+      <SessionControls hasLight session={session} />
+      <SessionActions session={session} />
     </SessionLayout>
   );
 }

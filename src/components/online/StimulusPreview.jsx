@@ -2,30 +2,25 @@ import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { SoundOnlyLabel } from '@/components/viewer/SoundOnlyLabel';
 import { Stimulus } from '@/components/viewer/Stimulus';
 import { DEFAULT_LOOK } from '@/look/look';
 import { isStimulusEnabled } from '@/stimulation/settings';
 import { VIEWER_BACKGROUNDS } from '@/theme/colors';
-import { IconName } from '@/theme/icons';
-import { Radius, Spacing } from '@/theme/layout';
+import { Radius } from '@/theme/layout';
 
 // The client's own look never leaves the client's device.
 const PREVIEW_LOOK = { ...DEFAULT_LOOK, size: 'L' };
 
 /** A small copy of the stimulus, driven by the run that the viewer reports. */
-export function StimulusPreview({ session, settings, height = 48 }) {
+export function StimulusPreview({ session, settings, height = 44 }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
   if (!isStimulusEnabled(settings)) {
     return (
       <View style={[styles.strip, { height }]}>
-        <Icon color="accent" name={IconName.headphones} size={18} />
-        <Text color="accent" variant="captionStrong">
-          {t('session:outputModes.soundOnly')}
-        </Text>
+        <SoundOnlyLabel color="accent" />
       </View>
     );
   }
@@ -39,13 +34,9 @@ export function StimulusPreview({ session, settings, height = 48 }) {
 
 const useStyles = makeStyles((theme) => ({
   strip: {
-    alignItems: 'center',
     backgroundColor: VIEWER_BACKGROUNDS.dark,
     borderColor: theme.colors.divider,
     borderRadius: Radius.hero,
     borderWidth: 1,
-    flexDirection: 'row',
-    gap: Spacing.sm,
-    justifyContent: 'center',
   },
 }));

@@ -12,23 +12,27 @@ import { IconName } from '@/theme/icons';
 import { PresetList } from './PresetList';
 import { PresetRow } from './PresetRow';
 
-function getChipLabel(t, preset, settings) {
+function getLabelProps(t, preset, settings, isLabelHidden) {
   if (!preset) {
-    return t('presets:picker.chip');
+    return { isLabelHidden, label: t('presets:picker.chip') };
   }
 
   const isAdjusted = mergeSettings(settings, preset) !== settings;
+  const label = isAdjusted ? t('presets:picker.adjusted', { label: preset.label }) : preset.label;
 
-  return isAdjusted ? t('presets:picker.adjusted', { label: preset.label }) : preset.label;
+  // The preset in use stays named where there is little room, with a mark instead of the word "adjusted".
+  return {
+    'aria-label': t('presets:picker.selected', { label }),
+    label: isAdjusted && isLabelHidden ? `${preset.label}*` : label,
+  };
 }
 
 /** The hero's preset chip and its sheet. `onSelect` receives only stimulation settings, never the label. */
-export function PresetPicker({ settings, isDisabled, onSelect }) {
+export function PresetPicker({ settings, isDisabled, isLabelHidden, onSelect, ...chipProps }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const [selectedId, setSelectedId] = useState(null);
   const selectedPreset = useSelector((state) => selectPreset(state, selectedId));
-  const label = getChipLabel(t, selectedPreset, settings);
 
   // A run has begun, and the sheet would cover Stop.
   if (isOpen && isDisabled) {
@@ -52,11 +56,11 @@ export function PresetPicker({ settings, isDisabled, onSelect }) {
   return (
     <>
       <Chip
-        hasMenu
-        aria-label={selectedPreset && t('presets:picker.selected', { label })}
+        {...chipProps}
+        {...getLabelProps(t, selectedPreset, settings, isLabelHidden)}
+        hasMenu={!isLabelHidden}
         icon={IconName.bookmarkOutline}
         isDisabled={isDisabled}
-        label={label}
         variant="onHeader"
         onPress={() => setIsOpen(true)}
       />

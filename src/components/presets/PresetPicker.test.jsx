@@ -49,6 +49,15 @@ it('marks the preset as adjusted when the settings differ from it', async () => 
   expect(screen.getByText('Fox (adjusted)')).toBeOnTheScreen();
 });
 
+it('shortens the adjusted mark, but not its accessible name, with isLabelHidden', async () => {
+  const navigationRef = await openPicker();
+
+  await pressButton(/Fox/);
+  act(() => navigationRef.setParams({ isLabelHidden: true, settings: DEFAULT_SETTINGS }));
+
+  expect(screen.getByRole('button', { name: 'Preset: Fox (adjusted)' })).toHaveTextContent(/Fox\*$/);
+});
+
 it('closes its sheet when it becomes disabled', async () => {
   const navigationRef = await openPicker();
 

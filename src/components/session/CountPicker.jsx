@@ -19,6 +19,7 @@ export function CountPicker({ description, icon, ...pickerProps }) {
     <>
       <Chip
         hasMenu
+        isSingleLine
         aria-label={t('session:controls.changeCount', { label, value: formatCount(value) })}
         icon={icon}
         label={formatCount(value)}

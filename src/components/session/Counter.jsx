@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 
-const MAX_FONT_SCALE = 1.3;
+// At a larger scale, a session time of an hour wraps on the narrowest phone.
+const MAX_FONT_SCALE = 1.15;
 
 /** One value of the hero with its label. Screen readers read it as one element, and only on request. */
 export function Counter({
@@ -22,7 +23,15 @@ export function Counter({
   return (
     <View accessible style={[styles.counter, style]}>
       {isLabelFirst && <Text {...captionProps}>{label}</Text>}
-      <Text {...textProps} isLtr color="onHeader" style={valueStyle} testID={testID} variant={valueVariant}>
+      <Text
+        {...textProps}
+        isLtr
+        allowFontScaling={!valueStyle}
+        color="onHeader"
+        style={valueStyle}
+        testID={testID}
+        variant={valueVariant}
+      >
         {value}
       </Text>
       {!isLabelFirst && <Text {...captionProps}>{label}</Text>}

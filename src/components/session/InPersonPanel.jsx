@@ -24,9 +24,8 @@ export function InPersonPanel({ session }) {
   return (
     <SessionLayout session={session} status={getHeadphoneStatus(snapshot)} title={t('session:title')}>
       <DoNotDisturbTip />
-      <SessionControls session={session}>
-        <SessionActions session={session} onSoundCheck={() => setIsSoundCheckOpen(true)} />
-      </SessionControls>
+      <SessionControls session={session} />
+      <SessionActions session={session} onSoundCheck={() => setIsSoundCheckOpen(true)} />
       <Sheet
         isVisible={isSoundCheckOpen}
         title={t('session:soundCheck.title')}

@@ -29,7 +29,7 @@ export function MessageLine({ message: { text, variant }, action }) {
       <Text
         color={foreground}
         isCentered={isPlain}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
         role="status"
         style={styles.text}
         testID="run-message"
@@ -43,8 +43,9 @@ export function MessageLine({ message: { text, variant }, action }) {
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'center', flexDirection: 'row', gap: Spacing.sm, marginVertical: Spacing.sm, minHeight: 28 },
+  line: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm, marginVertical: Spacing.sm },
   alert: { borderRadius: Radius.card, padding: Spacing.sm, paddingStart: Spacing.md },
-  text: { flex: 1 },
-  action: { maxWidth: '50%' },
+  // The action keeps its own width beside the text, and fills the line when it has to go below.
+  text: { flexBasis: 170, flexGrow: 1000 },
+  action: { flexGrow: 1, maxWidth: '100%' },
 });

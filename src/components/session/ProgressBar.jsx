@@ -13,9 +13,11 @@ export function ProgressBar({ label, progress }) {
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${100 * progress}%` }]} />
       </View>
-      <Text isTabular color="onHeaderSecondary" maxFontSizeMultiplier={1.3} variant="small">
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <Text isTabular color="onHeaderSecondary" maxFontSizeMultiplier={1.2} variant="small">
+          {label}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -24,4 +26,5 @@ const useStyles = makeStyles((theme) => ({
   row: { alignItems: 'center', flexDirection: 'row', gap: Spacing.md, paddingHorizontal: Spacing.lg },
   track: { backgroundColor: theme.colors.headerTint, borderRadius: Radius.pill, flex: 1 },
   fill: { backgroundColor: theme.colors.accent, borderRadius: Radius.pill, height: 5 },
+  label: { alignItems: 'center', minWidth: '28%' },
 }));

@@ -9,7 +9,7 @@ import { useSessionSnapshot } from '@/hooks/useSessionSnapshot';
 import { IconName } from '@/theme/icons';
 import { CONTROL_HEIGHT, Radius, Spacing } from '@/theme/layout';
 
-const DEFAULT_HEIGHT = 92;
+const DEFAULT_HEIGHT = 88;
 
 /** Start and Stop are one element, so that a screen reader's focus stays on it. Stop acts on touch-down. */
 export function RunButton({ session, isCompact, height = isCompact ? CONTROL_HEIGHT : DEFAULT_HEIGHT }) {

@@ -38,5 +38,5 @@ export function SessionActions({ session, onSoundCheck }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.md },
-  button: { flexGrow: 1, flexShrink: 1, minHeight: 48, minWidth: '45%' },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
 });

@@ -12,22 +12,22 @@ import { getPassDurationMs, hasPhotosensitivityRisk, SETTING_RANGES } from '@/st
 import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
-const COLUMN_MIN_WIDTH = 328;
+const COLUMN_MIN_WIDTH = 310;
 
-/**
- * The stimulation settings, in two columns where they fit, followed by `children`. `hasLight` adds the output mode and
- * the photosensitivity note.
- */
-export function SessionControls({ session, hasLight, children }) {
+/** The stimulation settings, in two columns where they fit. `hasLight` adds the output mode and its risk notice. */
+export function SessionControls({ session, hasLight }) {
   const { t } = useTranslation();
   const { isRunInProgress, settings } = useSessionSnapshot(session);
 
   return (
-    <View style={styles.columns}>
-      <Card style={styles.column}>
+    <Card style={styles.card}>
+      <View style={[styles.column, styles.sliderColumn]}>
         <StepperSlider
           {...SETTING_RANGES.speed}
-          hint={t('session:controls.passDuration', { seconds: getPassDurationMs(settings.speed) / 1000 })}
+          hint={t('session:controls.passDuration', {
+            seconds: getPassDurationMs(settings.speed) / 1000,
+            minimumFractionDigits: 2,
+          })}
           label={t('session:controls.speed')}
           value={settings.speed}
           onChange={(speed) => session.updateSettings({ speed })}
@@ -41,37 +41,43 @@ export function SessionControls({ session, hasLight, children }) {
           value={settings.volume}
           onChange={(volume) => session.updateSettings({ volume })}
         />
-        <SegmentedControl
-          isInline
-          label={t('session:controls.tone')}
-          options={translateOptions(t, TONE_LABEL_KEYS)}
-          value={settings.tone}
-          onChange={(tone) => session.updateSettings({ tone })}
-        />
-      </Card>
-      <View style={styles.column}>
-        <Card style={styles.setCard}>
-          <SetControls isRunInProgress={isRunInProgress} settings={settings} onChange={session.updateSettings} />
-          {hasLight && (
-            <View style={styles.outputMode}>
-              <SegmentedControl
-                label={t('session:controls.outputMode')}
-                options={translateOptions(t, OUTPUT_MODE_LABEL_KEYS)}
-                value={settings.outputMode}
-                onChange={(outputMode) => session.updateSettings({ outputMode })}
-              />
-            </View>
-          )}
-        </Card>
-        {children}
       </View>
-    </View>
+      <View style={styles.column}>
+        <View style={styles.tone}>
+          <SegmentedControl
+            isInline
+            label={t('session:controls.tone')}
+            options={translateOptions(t, TONE_LABEL_KEYS)}
+            value={settings.tone}
+            onChange={(tone) => session.updateSettings({ tone })}
+          />
+        </View>
+        <SetControls isRunInProgress={isRunInProgress} settings={settings} onChange={session.updateSettings} />
+      </View>
+      {hasLight && (
+        <View style={styles.outputMode}>
+          <SegmentedControl
+            label={t('session:controls.outputMode')}
+            options={translateOptions(t, OUTPUT_MODE_LABEL_KEYS)}
+            value={settings.outputMode}
+            onChange={(outputMode) => session.updateSettings({ outputMode })}
+          />
+        </View>
+      )}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { alignItems: 'flex-start', flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.md },
-  column: { flexBasis: COLUMN_MIN_WIDTH, flexGrow: 1, gap: Spacing.md, maxWidth: '100%' },
-  setCard: { gap: Spacing.xs, paddingVertical: Spacing.sm },
-  outputMode: { paddingVertical: Spacing.sm },
+  card: {
+    columnGap: Spacing.xxl,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingBottom: Spacing.sm,
+    paddingTop: Spacing.md,
+  },
+  column: { flexBasis: COLUMN_MIN_WIDTH, flexGrow: 1, maxWidth: '100%' },
+  sliderColumn: { gap: Spacing.sm, paddingBottom: Spacing.sm },
+  tone: { marginBottom: Spacing.sm },
+  outputMode: { paddingVertical: Spacing.sm, width: '100%' },
 });

@@ -10,22 +10,13 @@ import { INTER_SET_DELAY_MS } from '@/stimulation/settings';
 import { Spacing } from '@/theme/layout';
 
 const MINUTE_MS = 60000;
-const DEFAULT_RING_SIZE = 144;
+const DEFAULT_RING_SIZE = 136;
 
-function describeSet(t, { delayRemainingMs, passCount, setElapsedMs, setPassLimit, setProgress }) {
+function describeSet(t, { passCount, setElapsedMs, setPassLimit, setProgress }) {
   const isCountingToLimit = setPassLimit !== null && setProgress < 1;
   const detail = isCountingToLimit
     ? t('session:counters.passOfLimit', { pass: passCount, limit: setPassLimit })
     : t('session:passCount', { count: passCount });
-
-  if (delayRemainingMs > 0) {
-    return {
-      label: t('session:counters.nextSetIn'),
-      value: Math.ceil(delayRemainingMs / 1000),
-      detail,
-      progress: delayRemainingMs / INTER_SET_DELAY_MS,
-    };
-  }
 
   return {
     label: t('session:counters.setTime'),
@@ -36,18 +27,30 @@ function describeSet(t, { delayRemainingMs, passCount, setElapsedMs, setPassLimi
   };
 }
 
+function describeInterSetDelay(t, { delayRemainingMs }, isCompact) {
+  const label = t('session:counters.nextSetIn');
+  const value = Math.ceil(delayRemainingMs / 1000);
+  const progress = delayRemainingMs / INTER_SET_DELAY_MS;
+
+  // In a compact column the label could wrap, which would move the controls.
+  return isCompact ? { detail: `${label} ${value}`, progress } : { label, progress, value };
+}
+
 /** The three counters, in the header's colors. This is the only component that re-renders on a tick. */
 export function SessionCounters({ session, isCompact, ringSize = DEFAULT_RING_SIZE }) {
   const { t } = useTranslation();
   const counters = useSessionCounters(session);
 
-  const { detail, progress, ...set } = describeSet(t, counters);
+  const { detail, progress, ...set } = {
+    ...describeSet(t, counters),
+    ...(counters.delayRemainingMs > 0 && describeInterSetDelay(t, counters, isCompact)),
+  };
   const isLarge = ringSize > DEFAULT_RING_SIZE;
   const captionVariant = isLarge ? 'body' : 'small';
   const columnProps = { captionVariant, style: styles.column, valueVariant: isLarge ? 'display' : 'heading' };
 
   return (
-    <View style={styles.counters}>
+    <View style={[styles.counters, isLarge && styles.largeCounters]}>
       <View style={[styles.row, !isCompact && styles.ringRow]}>
         <Counter {...columnProps} label={t('session:counters.setCount')} testID="set-count" value={counters.setCount} />
         {isCompact ? (
@@ -80,6 +83,7 @@ export function SessionCounters({ session, isCompact, ringSize = DEFAULT_RING_SI
 
 const styles = StyleSheet.create({
   counters: { alignSelf: 'center', gap: Spacing.xs, maxWidth: 760, paddingHorizontal: Spacing.sm, width: '100%' },
+  largeCounters: { paddingVertical: Spacing.md },
   row: { flexDirection: 'row', gap: Spacing.xs },
   ringRow: { alignItems: 'center' },
   column: { flex: 1 },

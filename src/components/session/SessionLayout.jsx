@@ -15,7 +15,7 @@ const CONTENT_MAX_WIDTH = 960;
  */
 export function SessionLayout({ session, getMessage, children, ...heroProps }) {
   const insets = useSafeAreaInsets();
-  const { isSplit, runButtonHeight } = useSessionLayout();
+  const { heroWidth, isSplit, runButtonHeight, sideInset } = useSessionLayout();
   const styles = useStyles();
 
   const footer = (
@@ -23,11 +23,10 @@ export function SessionLayout({ session, getMessage, children, ...heroProps }) {
       <RunControls buttonHeight={runButtonHeight} getMessage={getMessage} session={session} />
     </View>
   );
-  const sideInset = Math.max(insets.left, insets.right);
 
   return (
     <View style={[styles.screen, isSplit && styles.splitScreen, { paddingHorizontal: sideInset }]}>
-      <View style={isSplit ? styles.splitHero : styles.hero}>
+      <View style={isSplit ? [styles.splitHero, { width: heroWidth }] : styles.hero}>
         <ScrollView bounces={false} style={!isSplit && styles.heroScroll}>
           <SessionHero {...heroProps} session={session} />
         </ScrollView>
@@ -46,9 +45,9 @@ const useStyles = makeStyles((theme) => ({
   splitScreen: { flexDirection: 'row' },
   hero: { flexShrink: 1 },
   heroScroll: { borderBottomEndRadius: Radius.hero, borderBottomStartRadius: Radius.hero, flexGrow: 0 },
-  splitHero: { flex: 1, justifyContent: 'flex-end', marginStart: Spacing.lg },
+  splitHero: { justifyContent: 'flex-end', marginStart: Spacing.lg },
   controls: { flex: 1, minHeight: CONTROL_HEIGHT },
   column: { alignSelf: 'center', maxWidth: CONTENT_MAX_WIDTH, paddingHorizontal: Spacing.lg, width: '100%' },
-  content: { gap: Spacing.md, paddingVertical: Spacing.lg },
+  content: { gap: Spacing.md, paddingVertical: Spacing.md },
   footer: { borderColor: theme.colors.divider, borderTopWidth: 1 },
 }));

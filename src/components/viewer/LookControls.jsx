@@ -1,5 +1,6 @@
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
@@ -15,13 +16,16 @@ const OPTION_KEYS = {
   size: { S: 'client:look.sizes.S', M: 'client:look.sizes.M', L: 'client:look.sizes.L' },
 };
 
+const BACKGROUND_MIN_WIDTH = 172;
+const SIZE_MIN_WIDTH = 140;
+
 export function LookControls({ look, hasSaveFailed, onChange }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
   const styles = useStyles();
 
   const [shapeProps, backgroundProps, sizeProps] = ['shape', 'background', 'size'].map((field) => ({
-    isInline: isShortWindow,
     options: LOOK_OPTIONS[field].map((value) => ({ value, label: t(OPTION_KEYS[field][value]) })),
     value: look[field],
     onChange: (value) => onChange({ ...look, [field]: value }),
@@ -30,16 +34,26 @@ export function LookControls({ look, hasSaveFailed, onChange }) {
   return (
     <Card style={styles.card}>
       {hasSaveFailed && <Notice message={t('client:look.saveFailed')} variant="warning" />}
-      <SegmentedControl label={t('client:look.shape')} {...shapeProps} />
+      <SegmentedControl isInline={isShortWindow} label={t('client:look.shape')} {...shapeProps} />
       <SwatchPicker
         label={t('client:look.color')}
         value={look.color}
         onChange={(color) => onChange({ ...look, color })}
       />
-      <SegmentedControl label={t('client:look.background')} {...backgroundProps} />
-      <SegmentedControl label={t('client:look.size')} {...sizeProps} />
+      <View style={styles.row}>
+        <View style={[styles.field, { flexBasis: BACKGROUND_MIN_WIDTH * fontScale }]}>
+          <SegmentedControl label={t('client:look.background')} {...backgroundProps} />
+        </View>
+        <View style={[styles.field, { flexBasis: SIZE_MIN_WIDTH }]}>
+          <SegmentedControl label={t('client:look.size')} {...sizeProps} />
+        </View>
+      </View>
     </Card>
   );
 }
 
-const useStyles = makeStyles({ card: { gap: Spacing.md } });
+const useStyles = makeStyles({
+  card: { gap: Spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.md },
+  field: { flexGrow: 1, maxWidth: '100%' },
+});

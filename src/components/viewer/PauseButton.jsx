@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { IconName } from '@/theme/icons';
 
-/** With `isPaused`, pressing it prevents an automatic resume. */
-export function PauseButton({ session, isCompact, isPaused }) {
+/** `state` is the result of `getViewerState`. During a pause, pressing it prevents an automatic resume. */
+export function PauseButton({ session, state }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isPaused = state.isConnected && !state.isRunning;
 
   return (
     <Button
       color="text"
       icon={IconName.pause}
-      isCompact={isCompact}
       style={styles.button}
       title={isPaused ? t('client:viewer.stayPaused') : t('client:viewer.pause')}
       variant="outline"
@@ -23,5 +23,5 @@ export function PauseButton({ session, isCompact, isPaused }) {
 }
 
 const useStyles = makeStyles((theme) => ({
-  button: { backgroundColor: theme.colors.background, borderColor: theme.colors.controlBorder },
+  button: { backgroundColor: theme.colors.background, borderColor: theme.colors.controlBorder, flexShrink: 1 },
 }));

@@ -9,15 +9,11 @@ import { useSessionSnapshot } from '@/hooks/useSessionSnapshot';
 import { isActivePhase } from '@/stimulation/runState';
 import { Spacing } from '@/theme/layout';
 
-/** The sound check of a viewer or local session. Hidden during a run, when the session would ignore it. */
+/** The sound check of a viewer or local session. Disabled during a run, when the session would ignore it. */
 export function SoundCheckCard({ session }) {
   const { t } = useTranslation();
   const { audioStatus, phase } = useSessionSnapshot(session);
   const styles = useStyles();
-
-  if (isActivePhase(phase)) {
-    return null;
-  }
 
   return (
     <Card style={styles.card}>
@@ -25,7 +21,7 @@ export function SoundCheckCard({ session }) {
       {audioStatus === 'noHeadphones' ? (
         <AudioNotice audioStatus={audioStatus} session={session} />
       ) : (
-        <SoundCheck onPlay={(side) => session.playSoundCheck(side)} />
+        <SoundCheck isDisabled={isActivePhase(phase)} onPlay={(side) => session.playSoundCheck(side)} />
       )}
     </Card>
   );

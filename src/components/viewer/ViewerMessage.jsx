@@ -49,5 +49,5 @@ const useStyles = makeStyles({
     justifyContent: 'center',
     marginTop: Spacing.sm,
   },
-  action: { maxWidth: '100%', minWidth: 120 },
+  action: { flexGrow: 1, maxWidth: '100%', minWidth: 120 },
 });

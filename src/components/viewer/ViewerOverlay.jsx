@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
 import { AudioNotice } from '@/components/viewer/AudioNotice';
 import { ConnectionStatus } from '@/components/viewer/ConnectionStatus';
 import { DIMMED_STYLE, OverlayFrame } from '@/components/viewer/OverlayFrame';
@@ -14,7 +15,7 @@ import { FORM_MAX_WIDTH, Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
 
 /**
  * The Viewer's controls and messages. `state` is the result of `getViewerState`. With `isPreview`, as in Look settings,
- * only the status, `Actions` and Pause remain.
+ * only the status and `Actions` remain.
  */
 export function ViewerOverlay({ session, state, rejoin, isPreview, Actions, onExit, onOpenLook }) {
   const { t } = useTranslation();
@@ -47,6 +48,13 @@ export function ViewerOverlay({ session, state, rejoin, isPreview, Actions, onEx
       {!isPreview && (
         <ScrollView contentContainerStyle={styles.content}>
           <AudioNotice audioStatus={state.audioStatus} session={session} />
+          {state.isBeforeFirstRun && !message && state.audioStatus === 'ok' && (
+            <View style={styles.greeting}>
+              <Text isCentered maxFontSizeMultiplier={1.15}>
+                {t('client:viewer.waiting.message')}
+              </Text>
+            </View>
+          )}
           <View style={styles.center}>
             {message && (
               <ViewerMessage isDisconnected={isDisconnected} message={message} rejoin={rejoin} onExit={onExit} />
@@ -55,9 +63,9 @@ export function ViewerOverlay({ session, state, rejoin, isPreview, Actions, onEx
           {state.isBeforeFirstRun && <ViewerSetupHints session={session} state={state} />}
         </ScrollView>
       )}
-      {canPause && (
-        <View style={isPreview ? styles.previewPause : [styles.pause, DIMMED_STYLE]}>
-          <PauseButton isCompact={isPreview} isPaused={state.isConnected && !isRunning} session={session} />
+      {canPause && !isPreview && (
+        <View style={[styles.pause, DIMMED_STYLE]}>
+          <PauseButton session={session} state={state} />
         </View>
       )}
     </OverlayFrame>
@@ -68,7 +76,7 @@ const useStyles = makeStyles({
   topBar: { alignItems: 'center', flexDirection: 'row', minHeight: TOUCH_TARGET_SIZE },
   status: { flex: 1, marginStart: Spacing.sm },
   content: { alignSelf: 'center', flexGrow: 1, maxWidth: FORM_MAX_WIDTH, width: '100%' },
+  greeting: { flexGrow: 0.7, justifyContent: 'center', paddingHorizontal: '12%' },
   center: { flexGrow: 1 },
-  previewPause: { alignItems: 'flex-end', marginTop: 'auto' },
   pause: { alignItems: 'center' },
 });

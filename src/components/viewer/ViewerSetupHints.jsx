@@ -9,6 +9,8 @@ import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
 const MAX_PHONE_WIDTH = 500;
+// Larger text would reach the stimulus on a small phone.
+const TEXT_PROPS = { color: 'textSecondary', maxFontSizeMultiplier: 1.15, variant: 'caption' };
 
 /** Shown until the first run. From then on the client sees only the light. */
 export function ViewerSetupHints({ session, state }) {
@@ -21,14 +23,14 @@ export function ViewerSetupHints({ session, state }) {
       {!state.message && width < Math.min(height, MAX_PHONE_WIDTH) && (
         <View style={styles.landscapeAdvice}>
           <Icon color="textSecondary" name={IconName.phoneRotateLandscape} size={20} />
-          <Text color="textSecondary" style={styles.adviceText} variant="caption">
+          <Text {...TEXT_PROPS} style={styles.adviceText}>
             {t('client:viewer.landscapeAdvice')}
           </Text>
         </View>
       )}
       {state.audioStatus !== 'noHeadphones' && (
         <View style={styles.soundCheck}>
-          <Text isCentered color="textSecondary" variant="caption">
+          <Text {...TEXT_PROPS} isCentered>
             {t('client:soundCheck.hint')}
           </Text>
           <SoundCheck onPlay={(side) => session.playSoundCheck(side)} />

@@ -87,6 +87,8 @@ export function getViewerState(snapshot) {
   const isConnected = status === 'connected' || status === 'waiting';
   const isDisconnected = status === 'closed' || status === 'retriesExhausted';
   const isRunning = isActivePhase(phase);
+  // Mono can last a whole video call, and the client cannot fix it during a set.
+  const isAudioStatusShown = isConnected && isSoundEnabled(settings) && !(isRunning && audioStatus === 'mono');
 
   return {
     message: getMessage(snapshot),
@@ -97,6 +99,6 @@ export function getViewerState(snapshot) {
     // A run that an outage interrupted resumes by itself unless the client pauses it.
     canPause: isRunning || (phase === 'paused' && !isClientSidePause(pauseReason) && !isDisconnected),
     isBeforeFirstRun: isConnected && phase === 'idle',
-    audioStatus: isConnected && isSoundEnabled(settings) ? audioStatus : 'ok',
+    audioStatus: isAudioStatusShown ? audioStatus : 'ok',
   };
 }
