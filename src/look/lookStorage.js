@@ -19,3 +19,10 @@ export async function loadLook() {
 export async function saveLook(look) {
   await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ version: FORMAT_VERSION, look }));
 }
+
+/** Keeps stored data that `loadLook` could not read. */
+export async function saveLookIfAbsent(look) {
+  if ((await AsyncStorage.getItem(STORAGE_KEY)) === null) {
+    await saveLook(look);
+  }
+}

@@ -1,26 +1,40 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { selectAccount, selectIsSignedIn } from '@/store/accountSlice';
+import { selectAccount, selectIsSignedIn, signedIn } from '@/store/accountSlice';
+import { signOut } from '@/store/api/authApi';
 import { joinCredentialsIssued, selectAccessToken, selectSessionPassword } from '@/store/credentialsSlice';
 import { selectEntitlementStatus } from '@/store/entitlementSlice';
+import storedStateV1 from '@/store/fixtures/storedStateV1.json';
 import { selectLanguageCode } from '@/store/languageSlice';
 import { selectPendingEndSessionIds } from '@/store/onlineSessionSlice';
 
 import { createFakeAdapters } from '../../test/fakeAdapters';
+import { createSignInResponse, installFakeApi } from '../../test/fakeApi';
 import { createTestStore } from '../../test/renderWithProviders';
-import storedStateV1 from './fixtures/storedStateV1.json';
 
-async function loadStore({ asyncStorage = {}, secureStorage = {} }) {
+async function loadStore({ asyncStorage = {}, secureStorage = {}, getFailingStorage }) {
   const adapters = createFakeAdapters();
 
   await AsyncStorage.setMany(asyncStorage);
   await Promise.all(Object.entries(secureStorage).map((entry) => adapters.secureStorage.setItem(...entry)));
 
+  if (getFailingStorage) {
+    jest.spyOn(getFailingStorage(adapters), 'getItem').mockRejectedValueOnce(new Error('I/O error'));
+  }
+
   const { store, persistor } = await createTestStore({ adapters, isSignedIn: false });
 
   await persistor.flush();
 
-  return { adapters, state: store.getState() };
+  return { adapters, persistor, store, state: store.getState() };
+}
+
+async function getStateAfterRelaunch({ adapters, persistor }) {
+  await persistor.flush();
+
+  const { store } = await createTestStore({ adapters, isSignedIn: false });
+
+  return store.getState();
 }
 
 it('opens stored data of format version 1', async () => {
@@ -64,4 +78,42 @@ it('keeps the account for offline use when only the credentials are unreadable',
 
   expect(selectIsSignedIn(state)).toBe(true);
   expect(selectAccessToken(state)).toBeNull();
+});
+
+describe.each([
+  ['AsyncStorage', () => AsyncStorage],
+  ['secure storage', (adapters) => adapters.secureStorage],
+])('after a failed read of %s', (_name, getFailingStorage) => {
+  it('restores the stored state at the next launch', async () => {
+    const launch = await loadStore({ ...storedStateV1, getFailingStorage });
+
+    const state = await getStateAfterRelaunch(launch);
+
+    expect(selectAccount(state)).toMatchObject({ displayName: 'Praxis Süd' });
+    expect(selectAccessToken(state)).toBe('stored-token');
+  });
+
+  it('stores a sign-in', async () => {
+    const launch = await loadStore({ ...storedStateV1, getFailingStorage });
+
+    launch.store.dispatch(signedIn(createSignInResponse().data));
+
+    const state = await getStateAfterRelaunch(launch);
+
+    expect(selectAccount(state)).toMatchObject({ displayName: null });
+    expect(selectAccessToken(state)).toBe('access-token');
+  });
+
+  it('stores a sign-out', async () => {
+    installFakeApi();
+
+    const launch = await loadStore({ ...storedStateV1, getFailingStorage });
+
+    launch.store.dispatch(signOut());
+
+    const state = await getStateAfterRelaunch(launch);
+
+    expect(selectAccount(state)).toBeNull();
+    expect(selectAccessToken(state)).toBeNull();
+  });
 });
