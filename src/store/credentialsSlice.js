@@ -6,6 +6,10 @@ import { sessionEndRequested } from '@/store/onlineSessionSlice';
 // Persisted in secure storage, unlike the other slices.
 const initialState = { accessToken: null, joinCredentials: null };
 
+function eraseJoinCredentials(state) {
+  state.joinCredentials = null;
+}
+
 export const credentialsSlice = createSlice({
   name: 'credentials',
   initialState,
@@ -16,22 +20,22 @@ export const credentialsSlice = createSlice({
 
       state.joinCredentials = { username, password };
     },
+    joinCredentialsExpired: eraseJoinCredentials,
   },
   extraReducers: (builder) => {
     builder
       .addCase(signedIn, (_state, { payload }) => ({ ...initialState, accessToken: payload.accessToken }))
       .addCase(signedOut, () => initialState)
-      .addCase(sessionEndRequested, (state) => {
-        state.joinCredentials = null;
-      });
+      .addCase(sessionEndRequested, eraseJoinCredentials);
   },
   selectors: {
     selectAccessToken: (state) => state.accessToken,
+    selectJoinCredentials: (state) => state.joinCredentials,
     /** Null if another device created the join details with this `username`. */
     selectSessionPassword: (state, username) =>
       state.joinCredentials?.username === username ? state.joinCredentials?.password : null,
   },
 });
 
-export const { joinCredentialsIssued } = credentialsSlice.actions;
-export const { selectAccessToken, selectSessionPassword } = credentialsSlice.selectors;
+export const { joinCredentialsExpired, joinCredentialsIssued } = credentialsSlice.actions;
+export const { selectAccessToken, selectJoinCredentials, selectSessionPassword } = credentialsSlice.selectors;

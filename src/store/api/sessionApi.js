@@ -1,6 +1,6 @@
 import { selectAccount } from '@/store/accountSlice';
 import { api, dispatchOnSuccess } from '@/store/api/api';
-import { joinCredentialsIssued } from '@/store/credentialsSlice';
+import { joinCredentialsExpired, joinCredentialsIssued, selectJoinCredentials } from '@/store/credentialsSlice';
 import { selectPendingEndSessionIds, sessionEndConfirmed, sessionEndRequested } from '@/store/onlineSessionSlice';
 
 async function sendPendingEnds({ dispatch, getState }, sendRequest) {
@@ -17,24 +17,36 @@ async function sendPendingEnds({ dispatch, getState }, sendRequest) {
   return { data: null };
 }
 
+/** Returns the account's open session, or null. A session that was ended on this device is not open. */
+async function fetchCurrentSession({ dispatch, getState }, sendRequest) {
+  // A session can be created or ended while the request is in flight.
+  const stateBeforeRequest = getState();
+  /** @type {{ data?: import('./schema').components['schemas']['OnlineSessionResponse'], error?: object }} */
+  const { data, error } = await sendRequest({ url: '/sessions/current' });
+
+  if (!error) {
+    const isEnded = [stateBeforeRequest, getState()].some((state) =>
+      selectPendingEndSessionIds(state).includes(data.id),
+    );
+
+    return { data: isEnded ? null : data };
+  }
+
+  if (error.errorCode !== 'session_not_found') {
+    return { error };
+  }
+
+  if (selectJoinCredentials(getState()) === selectJoinCredentials(stateBeforeRequest)) {
+    dispatch(joinCredentialsExpired());
+  }
+
+  return { data: null };
+}
+
 export const sessionApi = api.injectEndpoints({
   endpoints: (build) => ({
-    /** The account's open session, or null. A session that was ended on this device is not open. */
     getCurrentSession: build.query({
-      async queryFn(_argument, { getState }, _options, sendRequest) {
-        const earlierPendingIds = selectPendingEndSessionIds(getState());
-        /** @type {{ data?: import('./schema').components['schemas']['OnlineSessionResponse'], error?: object }} */
-        const { data, error } = await sendRequest({ url: '/sessions/current' });
-
-        if (error) {
-          return error.errorCode === 'session_not_found' ? { data: null } : { error };
-        }
-
-        // An end can be requested or confirmed while this request is in flight.
-        const endedSessionIds = [...earlierPendingIds, ...selectPendingEndSessionIds(getState())];
-
-        return { data: endedSessionIds.includes(data.id) ? null : data };
-      },
+      queryFn: (_argument, queryApi, _options, sendRequest) => fetchCurrentSession(queryApi, sendRequest),
       providesTags: ['CurrentSession'],
     }),
     createSession: build.mutation({

@@ -8,6 +8,7 @@ import { createTestStore } from '../../../test/renderWithProviders';
 
 const END_ROUTE = `DELETE /sessions/${ONLINE_SESSION.id}`;
 const SESSION_CREATED = { status: 201, data: { ...ONLINE_SESSION, password: '7KDMX3FA' } };
+const SESSION_NOT_FOUND = createErrorResponse(404, 'session_not_found');
 
 async function setUpApi(responses) {
   const fakeApi = installFakeApi({ 'POST /sessions': SESSION_CREATED, ...responses });
@@ -51,6 +52,46 @@ it('keeps the password until the session ends', async () => {
   store.dispatch(endOnlineSession(ONLINE_SESSION.id));
 
   expect(selectSessionPassword(store.getState(), 'R4W9HT')).toBeNull();
+});
+
+it('does not store a password that arrives after a sign-out', async () => {
+  const { callEndpoint, store } = await setUpApi({
+    'POST /sessions': () => {
+      store.dispatch(signedOut());
+
+      return SESSION_CREATED;
+    },
+  });
+
+  await callEndpoint('createSession');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(selectSessionPassword(store.getState(), 'R4W9HT')).toBeNull();
+});
+
+it('erases the password of a session that expired or was ended on another device', async () => {
+  const { callEndpoint, store } = await setUpApi({ 'GET /sessions/current': SESSION_NOT_FOUND });
+
+  await callEndpoint('createSession');
+  await callEndpoint('getCurrentSession');
+
+  expect(selectSessionPassword(store.getState(), 'R4W9HT')).toBeNull();
+});
+
+it('keeps the password of a session that was created while a 404 was in flight', async () => {
+  const { callEndpoint, store } = await setUpApi({
+    'GET /sessions/current': jest
+      .fn(() => ({ data: ONLINE_SESSION }))
+      .mockImplementationOnce(async () => {
+        await callEndpoint('createSession');
+
+        return SESSION_NOT_FOUND;
+      }),
+  });
+
+  await callEndpoint('getCurrentSession');
+
+  expect(selectSessionPassword(store.getState(), 'R4W9HT')).toBe('7KDMX3FA');
 });
 
 it('has no password for join details that another device replaced', async () => {
