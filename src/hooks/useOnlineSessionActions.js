@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { requestConfirmation } from '@/confirm/requestConfirmation';
-import { isEntitled } from '@/entitlement/cache';
-import { useEntitlement } from '@/hooks/useEntitlement';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOpenSession } from '@/hooks/useOpenSession';
+import { useRequireEntitlement } from '@/hooks/useRequireEntitlement';
 import { ROUTES } from '@/navigation/routes';
 import { endOnlineSession, useGetCurrentSessionQuery } from '@/store/api/sessionApi';
 
@@ -19,7 +18,7 @@ export function useOnlineSessionActions() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
-  const { status: entitlementStatus } = useEntitlement();
+  const requireEntitlement = useRequireEntitlement();
   const openSession = useOpenSession();
   const { data: currentSession } = useGetCurrentSessionQuery(undefined, {
     pollingInterval: POLL_INTERVAL_MS,
@@ -30,16 +29,14 @@ export function useOnlineSessionActions() {
   const createSession = () => openSession(ROUTES.ONLINE_SESSION);
 
   // Needs no entitlement: an expiry never ends an open session.
-  const returnToSession = () => navigation.navigate(ROUTES.ONLINE_SESSION, { isReturning: true });
-
-  async function replaceSession() {
-    // Without an entitlement no new session can open, so the open one is kept and only the Paywall appears.
-    if (!isEntitled(entitlementStatus)) {
-      navigation.navigate(ROUTES.PAYWALL);
-
-      return;
+  function returnToSession() {
+    // This screen still receives presses while another session's screen slides in.
+    if (navigation.isFocused()) {
+      navigation.navigate(ROUTES.ONLINE_SESSION, { isReturning: true });
     }
+  }
 
+  async function confirmReplacement() {
     const isConfirmed = await requestConfirmation({
       title: t('account:home.replaceSessionTitle'),
       message: t('account:home.replaceSessionMessage'),
@@ -52,6 +49,9 @@ export function useOnlineSessionActions() {
       createSession();
     }
   }
+
+  // The check comes first, so that the open session is kept if no new one can open.
+  const replaceSession = () => requireEntitlement(confirmReplacement);
 
   return { hasOpenSession: Boolean(currentSession), createSession, replaceSession, returnToSession };
 }

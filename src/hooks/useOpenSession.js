@@ -1,32 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { isEntitled } from '@/entitlement/cache';
-import { ROUTES } from '@/navigation/routes';
-import { checkEntitlement } from '@/store/entitlementThunks';
-import { showToast } from '@/toast/showToast';
+import { useRequireEntitlement } from '@/hooks/useRequireEntitlement';
 
-/** Returns a function that opens a session screen if the account is entitled. This is the app's only check. */
+/** Returns a function that opens the session screen `routeName` if the account is entitled. */
 export function useOpenSession() {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
   const navigation = useNavigation();
+  const requireEntitlement = useRequireEntitlement();
 
-  return async (routeName, params) => {
-    const status = await dispatch(checkEntitlement());
-
-    // The user may have left the screen while the server was asked.
-    if (!navigation.isFocused()) {
-      return;
-    }
-
-    if (isEntitled(status)) {
-      navigation.navigate(routeName, params);
-    } else if (status === 'unverified') {
-      showToast(t('paywall:notices.checkFailed'), 'warning');
-    } else {
-      navigation.navigate(ROUTES.PAYWALL);
-    }
-  };
+  return (routeName) => requireEntitlement(() => navigation.navigate(routeName));
 }

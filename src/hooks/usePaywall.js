@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
@@ -15,6 +16,7 @@ const TRIAL_OFFER = { planId: 'trial', price: null };
  */
 export function usePaywall() {
   const dispatch = useDispatch();
+  const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const { entitlement, status, isAwaitingDelivery } = useEntitlement();
   const offersQuery = useGetOffersQuery(undefined, { skip: isOffline, refetchOnMountOrArgChange: true });
@@ -58,7 +60,8 @@ export function usePaywall() {
     // A purchase that is paid but undelivered must not be bought again.
     canActivate: canSendRequest && (!isAwaitingDelivery || selectedOffer === TRIAL_OFFER),
     canRestore: canSendRequest,
-    isComplete: isEntitled(status) && (request.hasSucceeded || status !== initialStatus),
+    // A join link can open the Viewer above the Paywall, and leaving the Paywall would close it.
+    isComplete: isFocused && isEntitled(status) && (request.hasSucceeded || status !== initialStatus),
     pendingAction: request.pendingAction,
     // The notice of a pending delivery already explains that failure.
     failure: isAwaitingDelivery ? undefined : request.failure,

@@ -12,16 +12,18 @@ export function useSessionCounters(session) {
 
   useEffect(() => {
     const updateCounters = () => {
-      const next = session.getCounters();
+      const nextCounters = session.getCounters();
 
-      setCounters((previous) => (areCountersEqual(previous, next) ? previous : next));
+      setCounters((previousCounters) =>
+        areCountersEqual(previousCounters, nextCounters) ? previousCounters : nextCounters,
+      );
     };
 
-    const interval = setInterval(updateCounters, POLL_INTERVAL_MS);
+    const intervalId = setInterval(updateCounters, POLL_INTERVAL_MS);
     const unsubscribe = session.subscribe(updateCounters);
 
     return () => {
-      clearInterval(interval);
+      clearInterval(intervalId);
       unsubscribe();
     };
   }, [session]);

@@ -7,8 +7,9 @@ import { isEntitled } from '@/entitlement/cache';
 const initialState = {
   /** @type {Schemas['AccountResponse'] | null} */
   profile: null,
-  // Set by a 401. The sign-out itself waits until no session is open.
+  // Set by a 401 and by a confirmed deletion. The sign-out that follows either waits until no session is open.
   isTokenRejected: false,
+  isDeleted: false,
   // Set by a sign-in without an active entitlement, until Home has opened the Paywall.
   isPaywallPending: false,
   // Whether this device was last used to join a session as a client.
@@ -38,6 +39,9 @@ export const accountSlice = createSlice({
     tokenRejected(state) {
       state.isTokenRejected = true;
     },
+    accountDeleted(state) {
+      state.isDeleted = true;
+    },
     paywallOpened(state) {
       state.isPaywallPending = false;
     },
@@ -49,12 +53,26 @@ export const accountSlice = createSlice({
     selectAccount: (state) => state.profile,
     selectIsSignedIn: (state) => state.profile !== null,
     selectIsTokenRejected: (state) => state.isTokenRejected,
+    selectIsAccountDeleted: (state) => state.isDeleted,
     selectIsPaywallPending: (state) => state.isPaywallPending,
     selectIsClientDevice: (state) => state.isClientDevice,
   },
 });
 
-export const { clientDeviceChanged, paywallOpened, profileReceived, signedIn, signedOut, tokenRejected } =
-  accountSlice.actions;
-export const { selectAccount, selectIsClientDevice, selectIsPaywallPending, selectIsSignedIn, selectIsTokenRejected } =
-  accountSlice.selectors;
+export const {
+  accountDeleted,
+  clientDeviceChanged,
+  paywallOpened,
+  profileReceived,
+  signedIn,
+  signedOut,
+  tokenRejected,
+} = accountSlice.actions;
+export const {
+  selectAccount,
+  selectIsAccountDeleted,
+  selectIsClientDevice,
+  selectIsPaywallPending,
+  selectIsSignedIn,
+  selectIsTokenRejected,
+} = accountSlice.selectors;
