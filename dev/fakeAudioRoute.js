@@ -1,9 +1,9 @@
 const WIRED_ROUTE = { outputType: 'wired', isMono: false, outputLatencyMs: 0 };
 
-/** An `audioRoute` adapter that starts on wired headphones. `setRoute(changes)` simulates a route change. */
-export function createFakeAudioRoute() {
+/** An `audioRoute` adapter that defaults to wired headphones. `setRoute(changes)` simulates a route change. */
+export function createFakeAudioRoute(initialRoute) {
   const listeners = new Set();
-  let route = WIRED_ROUTE;
+  let route = { ...WIRED_ROUTE, ...initialRoute };
 
   return {
     getRoute: async () => route,

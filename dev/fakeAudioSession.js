@@ -9,6 +9,7 @@ export function createFakeAudioSession() {
       return { setIsPlaying() {}, release: () => activations.delete(options) };
     },
 
+    isActive: () => activations.size > 0,
     interrupt: () => activations.forEach(({ onInterruption }) => onInterruption()),
     stopFromLockScreen: () => activations.forEach(({ mode, onStop }) => mode === 'inPerson' && onStop()),
   };

@@ -3,19 +3,9 @@ import { createFakeAudioSession } from '../dev/fakeAudioSession';
 import { createFakeBilling } from '../dev/fakeBilling';
 import { FakeAudioContext } from './fakeAudioContext';
 
-function createFakeAudio() {
-  const contexts = [];
-
+export function createFakeAudio(createContext = () => new FakeAudioContext()) {
   return {
-    /** Every context created so far. */
-    contexts,
-
-    createContext() {
-      contexts.push(new FakeAudioContext());
-
-      return contexts.at(-1);
-    },
-
+    createContext,
     setEndedListener(source, listener) {
       source.onEnded = listener;
     },
@@ -39,11 +29,7 @@ export function createFakeAdapters() {
   let clipboardText = '';
 
   return {
-    config: {
-      apiUrl: 'https://api.evenside.test',
-      siteUrl: 'https://evenside.test',
-      supportEmail: 'support@evenside.test',
-    },
+    config: { apiUrl: 'https://api.evenside.test', siteUrl: 'https://evenside.test' },
     audio: createFakeAudio(),
     audioRoute: createFakeAudioRoute(),
     audioSession: createFakeAudioSession(),

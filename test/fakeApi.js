@@ -35,6 +35,11 @@ export const NO_RESPONSE = ({ timeout }) =>
     setTimeout(() => reject(new AxiosError('timeout exceeded', AxiosError.ECONNABORTED)), timeout);
   });
 
+/** Use it with fake timers. */
+export function delayResponse(response, delayMs) {
+  return () => new Promise((resolve) => setTimeout(resolve, delayMs, response));
+}
+
 export function createSignInResponse(entitlement = ACTIVE_ENTITLEMENT) {
   return { data: { accessToken: 'access-token', account: ACCOUNT, entitlement } };
 }

@@ -18,7 +18,9 @@ async function getStimulusRange(client) {
   return Math.max(...positions) - Math.min(...positions);
 }
 
-test("check 10: stops and resumes when the therapist's network drops for 20 s", async ({ startPlayingSession }) => {
+test("acceptance check 10: stops and resumes when the therapist's network drops for 20 s", async ({
+  startPlayingSession,
+}) => {
   const { panel, therapistNetwork, client } = await startPlayingSession({
     therapistTimeouts: { heartbeatIntervalMs: 5000 },
   });

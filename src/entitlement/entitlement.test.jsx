@@ -1,12 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { createFakeBilling } from '../../dev/fakeBilling';
 import { createTrialEntitlement, DAY_MS, EXPIRED_ENTITLEMENT, NO_ENTITLEMENT } from '../../test/entitlements';
 import { ACTIVE_ENTITLEMENT, createErrorResponse, NO_RESPONSE } from '../../test/fakeApi';
 import { createFakeAudioDevice } from '../../test/fakeAudioDevice';
 import { setIsConnected } from '../../test/fakeNetInfo';
-import { advanceTime, pressButton } from '../../test/interactions';
+import { advanceTime, pressButton, setAppState } from '../../test/interactions';
 import { relaunchApp, renderApp } from '../../test/renderApp';
 
 const ENTITLEMENT_ROUTE = 'GET /entitlement';
@@ -25,14 +24,7 @@ async function relaunchOffline({ clockChangeMs, entitlement }) {
   return fakeApi;
 }
 
-async function emitForeground() {
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
-}
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  AppState.addEventListener.mockClear();
-});
+beforeEach(() => jest.useFakeTimers());
 
 afterEach(() => jest.clearAllTimers());
 
@@ -105,7 +97,7 @@ describe('a running session', () => {
     await pressButton('In person');
     await pressButton('Start');
     fakeApi.responses[ENTITLEMENT_ROUTE] = response;
-    await emitForeground();
+    await setAppState('active');
     await advanceTime(2600);
 
     expect(device.context.beeps).toHaveLength(4);
@@ -137,7 +129,7 @@ describe('a purchase that completes later', () => {
   it.each([
     ['after 30 s', () => advanceTime(30000)],
     ['on Try again', () => pressButton('Try again')],
-    ['on return to the foreground', emitForeground],
+    ['on return to the foreground', () => setAppState('active')],
     ['after a relaunch', relaunchApp],
   ])('is delivered %s if the server was unreachable', async (_description, triggerDelivery) => {
     const { adapters } = await buyWithoutServer('trial');

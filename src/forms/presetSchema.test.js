@@ -1,6 +1,5 @@
+import { createPresetSchema, toPresetFormValues } from '@/forms/presetSchema';
 import { DEFAULT_SETTINGS } from '@/stimulation/settings';
-
-import { createPresetSchema, toPresetFormValues } from './presetSchema';
 
 function parseForm(changes) {
   const values = { ...toPresetFormValues(DEFAULT_SETTINGS), label: 'AB', ...changes };

@@ -24,7 +24,7 @@ it('shows Stop until the viewer confirms that the run has ended', async () => {
   expect(therapist.getSnapshot().isRunInProgress).toBe(true);
 
   jest.advanceTimersByTime(40);
-  expect(therapist.getSnapshot()).toMatchObject({ isRunInProgress: false, isStartLocked: true });
+  expect(therapist.getSnapshot()).toMatchObject({ isRunInProgress: false, canStart: false });
 });
 
 it('delivers the last value of a dragged slider', async () => {

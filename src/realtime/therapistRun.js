@@ -1,9 +1,8 @@
+import { isClientSidePause } from '@/realtime/pauseReasons';
+import { createReportedRun } from '@/realtime/reportedRun';
+import { trimRun } from '@/realtime/trimRun';
 import { getRunState, isActivePhase } from '@/stimulation/runState';
 import { createSessionTimer } from '@/stimulation/sessionTimer';
-
-import { isClientSidePause } from './pauseReasons';
-import { createReportedRun } from './reportedRun';
-import { trimRun } from './trimRun';
 
 const COMMANDS_BY_INTENT = { running: 'start', paused: 'pause', stopped: 'stop' };
 

@@ -1,12 +1,11 @@
+import { createConnection } from '@/realtime/connection';
+import { createHeartbeatMonitor } from '@/realtime/heartbeatMonitor';
+import { createTherapistRun } from '@/realtime/therapistRun';
+import { getTimeouts } from '@/realtime/timeouts';
 import { DEFAULT_SETTINGS, isStimulusEnabled, mergeSettings } from '@/stimulation/settings';
 import { createStartLock } from '@/stimulation/startLock';
 import { createId } from '@/utils/createId';
 import { createSnapshotStore } from '@/utils/snapshotStore';
-
-import { createConnection } from './connection';
-import { createHeartbeatMonitor } from './heartbeatMonitor';
-import { createTherapistRun } from './therapistRun';
-import { getTimeouts } from './timeouts';
 
 // Also the minimum interval between the settings messages of a dragged slider.
 const REFRESH_INTERVAL_MS = 100;
@@ -48,16 +47,13 @@ export function createTherapistSession({ config, sessionId, accessToken }) {
 
     startLock.trackRun(runStatus.isRunInProgress, runStatus.phase);
 
-    const isStartLocked = startLock.isLocked();
-
     return {
       ...runStatus,
       // A viewer pauses by itself when its socket closes.
       unconfirmedCommand:
         runStatus.unconfirmedCommand === 'pause' && !isClientSocketOpen ? null : runStatus.unconfirmedCommand,
       settings,
-      isStartLocked,
-      canStart: canCommand && !runStatus.isRunInProgress && !isStartLocked,
+      canStart: canCommand && !runStatus.isRunInProgress && !startLock.isLocked(),
       canResume: canCommand && runStatus.pauseReason !== null,
       connectionStatus: connection.getStatus(),
       closeCode: connection.getCloseCode(),
@@ -172,7 +168,6 @@ export function createTherapistSession({ config, sessionId, accessToken }) {
   return {
     getSnapshot: store.getSnapshot,
     subscribe: store.subscribe,
-    getTimeMs: therapistRun.getTimeMs,
     getStimulusTimeMs: therapistRun.getTimeMs,
     getCounters: therapistRun.getCounters,
     reconnect: connection.open,

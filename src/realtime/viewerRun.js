@@ -1,9 +1,8 @@
+import { isClientSidePause } from '@/realtime/pauseReasons';
+import { trimRun } from '@/realtime/trimRun';
 import { isActivePhase, isInProgressPhase } from '@/stimulation/runState';
 import { createSessionTimer } from '@/stimulation/sessionTimer';
 import { DEFAULT_SETTINGS, isStimulusEnabled, mergeSettings } from '@/stimulation/settings';
-
-import { isClientSidePause } from './pauseReasons';
-import { trimRun } from './trimRun';
 
 /** Decides what each therapist message and each local pause does to the viewer's engine. */
 export function createViewerRun({ engine, timeouts }) {

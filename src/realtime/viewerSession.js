@@ -1,12 +1,11 @@
+import { createConnection } from '@/realtime/connection';
+import { isClientSidePause } from '@/realtime/pauseReasons';
+import { getTimeouts } from '@/realtime/timeouts';
+import { createViewerRun } from '@/realtime/viewerRun';
 import { createPlayback } from '@/stimulation/playback';
 import { isInProgressPhase } from '@/stimulation/runState';
 import { isSoundEnabled } from '@/stimulation/settings';
 import { createSnapshotStore } from '@/utils/snapshotStore';
-
-import { createConnection } from './connection';
-import { isClientSidePause } from './pauseReasons';
-import { getTimeouts } from './timeouts';
-import { createViewerRun } from './viewerRun';
 
 /** The client's side of an online session. Create it in a tap handler: a browser starts audio only in a gesture. */
 export function createViewerSession({ adapters }) {

@@ -1,5 +1,5 @@
-import { createBeepBuffer, createPassBuffer, getFrameCount, getPassBufferKey } from './passBuffer';
-import { getSourceSchedule } from './sourceSchedule';
+import { createBeepBuffer, createPassBuffer, getFrameCount, getPassBufferKey } from '@/stimulation/passBuffer';
+import { getSourceSchedule } from '@/stimulation/sourceSchedule';
 
 const FADE_OUT_SECONDS = 0.01;
 

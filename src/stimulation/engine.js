@@ -1,8 +1,8 @@
-import { createAudioPlayer } from './audioPlayer';
-import { BEEP_DURATION_MS } from './passBuffer';
-import { extendRunDeadline, pauseRun, resumeRun, startRun, stopRun, updateRunSettings } from './run';
-import { createRunClock } from './runClock';
-import { getRunState, isActivePhase } from './runState';
+import { createAudioPlayer } from '@/stimulation/audioPlayer';
+import { BEEP_DURATION_MS } from '@/stimulation/passBuffer';
+import { extendRunDeadline, pauseRun, resumeRun, startRun, stopRun, updateRunSettings } from '@/stimulation/run';
+import { createRunClock } from '@/stimulation/runClock';
+import { getRunState, isActivePhase } from '@/stimulation/runState';
 
 // Time that a command needs to reach the audio thread before its first frame is rendered.
 const SCHEDULING_LEAD_MS = 30;

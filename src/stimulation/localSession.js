@@ -1,10 +1,9 @@
+import { createPlayback } from '@/stimulation/playback';
+import { isActivePhase, isInProgressPhase } from '@/stimulation/runState';
+import { createSessionTimer } from '@/stimulation/sessionTimer';
+import { DEFAULT_SETTINGS, mergeSettings } from '@/stimulation/settings';
+import { createStartLock } from '@/stimulation/startLock';
 import { createSnapshotStore } from '@/utils/snapshotStore';
-
-import { createPlayback } from './playback';
-import { isActivePhase, isInProgressPhase } from './runState';
-import { createSessionTimer } from './sessionTimer';
-import { DEFAULT_SETTINGS, mergeSettings } from './settings';
-import { createStartLock } from './startLock';
 
 /**
  * A session whose controls and output are on one device: in person, or the free browser tool.
@@ -34,15 +33,12 @@ export function createLocalSession({ adapters, labels }) {
 
     startLock.trackRun(isRunInProgress, phase);
 
-    const isStartLocked = startLock.isLocked();
-
     return {
       run: engine.getRun(),
       settings,
       phase,
       isRunInProgress,
-      isStartLocked,
-      canStart: !isRunInProgress && !isStartLocked,
+      canStart: !isRunInProgress && !startLock.isLocked(),
       canResume: phase === 'paused',
       pauseReason: phase === 'paused' ? pauseReason : null,
       audioStatus: playback.getAudioStatus(),

@@ -1,6 +1,7 @@
+import { createLocalSession } from '@/stimulation/localSession';
+import { getStimulusPosition } from '@/stimulation/stimulus';
+
 import { createFakeAudioDevice } from '../../test/fakeAudioDevice';
-import { createLocalSession } from './localSession';
-import { getStimulusPosition } from './stimulus';
 
 async function createStartedSession(settings, deviceOptions) {
   const device = createFakeAudioDevice(deviceOptions);

@@ -1,4 +1,4 @@
-import { getPassDurationMs, SETTING_RANGES, TONE_FREQUENCIES_HZ } from './settings';
+import { getPassDurationMs, SETTING_RANGES, TONE_FREQUENCIES_HZ } from '@/stimulation/settings';
 
 export const BEEP_DURATION_MS = 60;
 

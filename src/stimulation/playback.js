@@ -1,5 +1,5 @@
-import { createEngine } from './engine';
-import { isActivePhase } from './runState';
+import { createEngine } from '@/stimulation/engine';
+import { isActivePhase } from '@/stimulation/runState';
 
 const HEADPHONE_OUTPUT_TYPES = ['wired', 'usb', 'bluetooth'];
 const UNKNOWN_ROUTE = { outputType: 'unknown', isMono: false, outputLatencyMs: 0 };

@@ -1,6 +1,6 @@
-import { getRunState, isInProgressPhase } from './runState';
-import { AUTO_SET_PASS_COUNT, INTER_SET_DELAY_MS } from './settings';
-import { findSegmentIndex, getRunPosition, getSegmentEndMs } from './timeline';
+import { getRunState, isInProgressPhase } from '@/stimulation/runState';
+import { AUTO_SET_PASS_COUNT, INTER_SET_DELAY_MS } from '@/stimulation/settings';
+import { findSegmentIndex, getRunPosition, getSegmentEndMs } from '@/stimulation/timeline';
 
 // The stimulus is drawn behind the run's clock by the output latency, so recent segments stay in the run.
 const SEGMENT_RETENTION_MS = 2000;

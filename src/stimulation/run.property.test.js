@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { pauseRun, resumeRun, startRun, stopRun, updateRunSettings } from './run';
-import { getRunState, isActivePhase, isInProgressPhase } from './runState';
-import { DEFAULT_SETTINGS } from './settings';
+import { pauseRun, resumeRun, startRun, stopRun, updateRunSettings } from '@/stimulation/run';
+import { getRunState, isActivePhase, isInProgressPhase } from '@/stimulation/runState';
+import { DEFAULT_SETTINGS } from '@/stimulation/settings';
 
 // Every pass duration and the inter-set delay are multiples of this step.
 const STEP_MS = 150;

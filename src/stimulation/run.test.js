@@ -1,6 +1,6 @@
-import { extendRunDeadline, pauseRun, resumeRun, startRun, stopRun, updateRunSettings } from './run';
-import { getRunState } from './runState';
-import { DEFAULT_SETTINGS } from './settings';
+import { extendRunDeadline, pauseRun, resumeRun, startRun, stopRun, updateRunSettings } from '@/stimulation/run';
+import { getRunState } from '@/stimulation/runState';
+import { DEFAULT_SETTINGS } from '@/stimulation/settings';
 
 // At speed 15 a pass lasts 300 ms, a set 7,200 ms, and a set with its inter-set delay 10,200 ms.
 const MANUAL = { ...DEFAULT_SETTINGS, speed: 15 };

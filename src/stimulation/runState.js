@@ -1,5 +1,5 @@
-import { getPassDurationMs } from './settings';
-import { getRunPosition } from './timeline';
+import { getPassDurationMs } from '@/stimulation/settings';
+import { getRunPosition } from '@/stimulation/timeline';
 
 const IDLE_STATE = {
   phase: 'idle',

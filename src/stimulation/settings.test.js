@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS, getPassDurationMs, hasPhotosensitivityRisk, mergeSettings } from './settings';
+import { DEFAULT_SETTINGS, getPassDurationMs, hasPhotosensitivityRisk, mergeSettings } from '@/stimulation/settings';
 
 it('has pass durations of 2,400, 1,350 and 300 ms at speeds 1, 8 and 15', () => {
   expect([1, 8, 15].map(getPassDurationMs)).toEqual([2400, 1350, 300]);

@@ -1,6 +1,6 @@
-import { BEEP_DURATION_MS, getPassBufferKey } from './passBuffer';
-import { getPassDurationMs, isSoundEnabled } from './settings';
-import { getSegmentEndMs, isPausedOrStopped } from './timeline';
+import { BEEP_DURATION_MS, getPassBufferKey } from '@/stimulation/passBuffer';
+import { getPassDurationMs, isSoundEnabled } from '@/stimulation/settings';
+import { getSegmentEndMs, isPausedOrStopped } from '@/stimulation/timeline';
 
 // The current segment and the next one. Each `ended` event schedules one more, so no JavaScript timer is needed.
 const SCHEDULED_SEGMENT_COUNT = 2;

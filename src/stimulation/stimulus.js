@@ -1,5 +1,5 @@
-import { getPassDurationMs, isStimulusEnabled } from './settings';
-import { findSegmentIndex, getSegmentEndMs, isPausedOrStopped } from './timeline';
+import { getPassDurationMs, isStimulusEnabled } from '@/stimulation/settings';
+import { findSegmentIndex, getSegmentEndMs, isPausedOrStopped } from '@/stimulation/timeline';
 
 // Shorter than the shortest pass, so a fade-in never spans two segments.
 const FADE_IN_MS = 200;

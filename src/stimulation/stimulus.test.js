@@ -1,6 +1,6 @@
-import { pauseRun, startRun, stopRun, updateRunSettings } from './run';
-import { DEFAULT_SETTINGS } from './settings';
-import { getStimulusFadeIn, getStimulusPosition } from './stimulus';
+import { pauseRun, startRun, stopRun, updateRunSettings } from '@/stimulation/run';
+import { DEFAULT_SETTINGS } from '@/stimulation/settings';
+import { getStimulusFadeIn, getStimulusPosition } from '@/stimulation/stimulus';
 
 const SETTINGS = { ...DEFAULT_SETTINGS, speed: 1 };
 const RUN = startRun(SETTINGS, 0);

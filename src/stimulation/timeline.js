@@ -1,4 +1,4 @@
-import { getPassDurationMs } from './settings';
+import { getPassDurationMs } from '@/stimulation/settings';
 
 /**
  * @typedef {object} Segment Consecutive passes of one set that share their settings.

@@ -2,8 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { DEFAULT_SETTINGS } from '@/stimulation/settings';
-
-import storedVersion1 from './fixtures/presets-v1.json';
+import storedVersion1 from '@/store/fixtures/presets-v1.json';
 import {
   deletePreset,
   loadPresets,
@@ -12,7 +11,7 @@ import {
   selectPresets,
   selectPresetsStatus,
   startNewPresetList,
-} from './presetsSlice';
+} from '@/store/presetsSlice';
 
 const STORED_JSON = JSON.stringify(storedVersion1);
 const [FOX] = storedVersion1.presets;

@@ -1,10 +1,10 @@
 import { normalizeText } from '@/utils/normalizeText';
 
 // Includes the minus sign, and the long-vowel mark that a Japanese keyboard types for a hyphen.
-const SEPARATORS = /[\s\p{P}\u2212\u30fc]/gu;
+const SEPARATOR_PATTERN = /[\s\p{P}\u2212\u30fc]/gu;
 
 // Social apps insert a query string before the fragment.
-const JOIN_LINK = /\/join\/?(?:\?[^#\s]*)?#((?:[a-z\d][ -]?){7}[a-z\d])(?![a-z\d])/i;
+const JOIN_LINK_PATTERN = /\/join\/?(?:\?[^#\s]*)?#((?:[a-z\d][ -]?){7}[a-z\d])(?![a-z\d])/i;
 
 // Browsers percent-encode non-ASCII characters in a fragment, and some mail programs encode the "#".
 function decodeEscapes(text) {
@@ -17,12 +17,12 @@ function decodeEscapes(text) {
 
 /** Converts a typed or pasted join code, username or password to the form that the server generated. */
 export function normalizeCredential(text) {
-  return normalizeText(text).replace(SEPARATORS, '').toUpperCase();
+  return normalizeText(text).replace(SEPARATOR_PATTERN, '').toUpperCase();
 }
 
 /** Returns the code of the first join link in `text`, which may be a whole invitation, or null if it has none. */
 export function parseJoinCode(text) {
-  const match = JOIN_LINK.exec(normalizeText(decodeEscapes(text)));
+  const match = JOIN_LINK_PATTERN.exec(normalizeText(decodeEscapes(text)));
 
   return match && normalizeCredential(match[1]);
 }

@@ -1,4 +1,4 @@
-import { getLabelInitials, toLabelKey } from './presetLabel';
+import { getLabelInitials, toLabelKey } from '@/utils/presetLabel';
 
 it.each([
   ['AB', 'ab'],
