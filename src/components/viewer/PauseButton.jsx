@@ -9,6 +9,8 @@ export function PauseButton({ session, state }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isPaused = state.isConnected && !state.isRunning;
+  // Also called on touch-down: there is no press event while another finger rests on the screen.
+  const pauseRun = () => session.pause();
 
   return (
     <Button
@@ -17,7 +19,9 @@ export function PauseButton({ session, state }) {
       style={styles.button}
       title={isPaused ? t('client:viewer.stayPaused') : t('client:viewer.pause')}
       variant="outline"
-      onPress={() => session.pause()}
+      onPointerDown={pauseRun}
+      onPress={pauseRun}
+      onTouchStart={pauseRun}
     />
   );
 }
