@@ -61,6 +61,6 @@ const useStyles = makeStyles((theme) => ({
   },
   bar: { alignItems: 'center', flexDirection: 'row', minHeight: CONTROL_HEIGHT + Spacing.xs, paddingHorizontal: 6 },
   back: { flexShrink: 1000, minWidth: TOUCH_TARGET_SIZE },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: Spacing.xs },
   action: { minWidth: TOUCH_TARGET_SIZE },
 }));

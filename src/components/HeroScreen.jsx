@@ -24,7 +24,10 @@ export function HeroScreen({ hero, contentStyle, ...props }) {
       hero: <Header style={{ minHeight: height * TABLET_HERO_HEIGHT_RATIO }}>{hero}</Header>,
     },
     // The status bar's text is white.
-    landscape: { header: <View style={[styles.headerColor, { height: insets.top }]} /> },
+    landscape: {
+      contentStyle: styles.landscapeContent,
+      header: <View style={[styles.headerColor, { height: insets.top }]} />,
+    },
   };
 
   // Screen keeps its position in the tree, so that a rotation loses nothing that was typed.
@@ -53,5 +56,6 @@ const useStyles = makeStyles((theme) => ({
   side: { borderBottomEndRadius: Radius.hero, flexGrow: 0, flexShrink: 0, width: '42%' },
   roundedTop: { borderTopEndRadius: Radius.hero },
   sideContent: { flexGrow: 1 },
+  landscapeContent: { flexGrow: 0, marginVertical: 'auto' },
   tabletContent: { flexGrow: 0, gap: Spacing.xl, paddingTop: Spacing.xxl },
 }));

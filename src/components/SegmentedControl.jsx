@@ -1,5 +1,5 @@
 import { makeStyles } from '@rneui/themed';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
 
@@ -7,32 +7,44 @@ import { SlidingView } from './SlidingView';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const INLINE_TRACK_MIN_WIDTH = 220;
+
 /**
  * `options` are `{value, label, accessibilityLabel?}`. The label sits above the control, or with `isInline` beside it
- * where both fit.
+ * where both fit. With large text, equal segments would break words, so each takes its own width and the row wraps.
  */
 export function SegmentedControl({ label, options, value, isInline, onChange }) {
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
+  const isLargeText = fontScale > 1;
   const selectedIndex = options.findIndex((option) => option.value === value);
 
   return (
     <View style={[styles.container, isInline && styles.inlineContainer]}>
       <Text variant="label">{label}</Text>
-      <View style={[styles.track, isInline && styles.inlineTrack]}>
+      <View
+        style={[
+          styles.track,
+          isInline && { flexBasis: INLINE_TRACK_MIN_WIDTH * fontScale, flexGrow: 1, flexShrink: 1 },
+        ]}
+      >
         <View aria-label={label} role="radiogroup" style={styles.segments}>
-          <SlidingView
-            offsetPercent={100 * selectedIndex}
-            style={[styles.thumb, { width: `${100 / options.length}%` }]}
-          />
+          {!isLargeText && (
+            <SlidingView
+              offsetPercent={100 * selectedIndex}
+              style={[styles.thumb, { width: `${100 / options.length}%` }]}
+            />
+          )}
           {options.map((option) => (
             <Touchable
               key={option.value}
               aria-checked={option.value === value}
               aria-label={option.accessibilityLabel}
               role="radio"
-              style={styles.segment}
+              style={[styles.segment, isLargeText ? styles.contentSizedSegment : styles.equalSegment]}
               onPress={() => onChange(option.value)}
             >
+              {isLargeText && option.value === value && <View style={[styles.thumb, styles.fixedThumb]} />}
               <Text isCentered color={option.value === value ? 'onPrimary' : 'text'} variant="bodyStrong">
                 {option.label}
               </Text>
@@ -48,8 +60,7 @@ const useStyles = makeStyles((theme) => ({
   container: { columnGap: Spacing.xl, rowGap: Spacing.sm },
   inlineContainer: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap' },
   track: { backgroundColor: theme.colors.background, borderRadius: Radius.hero, paddingHorizontal: Spacing.xs },
-  inlineTrack: { flexBasis: 220, flexGrow: 1 },
-  segments: { flexDirection: 'row' },
+  segments: { flexDirection: 'row', flexWrap: 'wrap' },
   thumb: {
     backgroundColor: theme.colors.primary,
     borderRadius: Radius.hero - Spacing.xs,
@@ -57,12 +68,13 @@ const useStyles = makeStyles((theme) => ({
     position: 'absolute',
     top: Spacing.xs,
   },
+  fixedThumb: { end: 0, start: 0 },
   segment: {
     borderRadius: Radius.hero,
-    flex: 1,
     justifyContent: 'center',
     minHeight: TOUCH_TARGET_SIZE,
-    paddingHorizontal: Spacing.xs,
     paddingVertical: Spacing.sm,
   },
+  equalSegment: { flex: 1, paddingHorizontal: Spacing.xs },
+  contentSizedSegment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: Spacing.sm },
 }));

@@ -10,7 +10,7 @@ import { Spacing } from '@/theme/layout';
 const SIDE_KEYS = { left: 'client:soundCheck.left', right: 'client:soundCheck.right' };
 
 /** Two buttons that call `onPlay('left' | 'right')`. Left stays on the physical left in every language. */
-export function SoundCheck({ onPlay }) {
+export function SoundCheck({ isDisabled, onPlay }) {
   const { t } = useTranslation();
   const { direction } = useLanguage();
   const styles = useStyles();
@@ -25,6 +25,7 @@ export function SoundCheck({ onPlay }) {
         <View key={side} style={styles.side}>
           <Button
             icon={IconName.earHearing}
+            isDisabled={isDisabled}
             style={styles.button}
             title={t(labelKey)}
             variant="outline"

@@ -16,6 +16,8 @@ export function Text({ variant = 'body', color = 'text', isCentered, isTabular, 
 
   return (
     <NativeText
+      // With the default, "none", Android ignores soft hyphens.
+      android_hyphenationFrequency="normal"
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[

@@ -1,13 +1,13 @@
 import { makeStyles } from '@rneui/themed';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Overlay } from '@/components/Overlay';
-import { Text } from '@/components/Text';
 import { FORM_MAX_WIDTH, Radius, Spacing } from '@/theme/layout';
 
+import { DialogText } from './DialogText';
 import { acceptConfirmation, cancelConfirmation, confirmationStore } from './requestConfirmation';
 
 export function ConfirmDialogHost() {
@@ -24,18 +24,7 @@ export function ConfirmDialogHost() {
   return (
     <Overlay isVisible={isPending} label={request.title} position="center" onClose={cancelConfirmation}>
       <View style={styles.dialog}>
-        {/* Only the text scrolls, so that both answers stay visible. tabIndex lets a keyboard scroll it. */}
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.text}
-          style={styles.scrollView}
-          tabIndex={0}
-        >
-          <Text role="heading" variant="heading">
-            {request.title}
-          </Text>
-          {!!request.message && <Text color="textSecondary">{request.message}</Text>}
-        </ScrollView>
+        <DialogText message={request.message} title={request.title} />
         <View style={styles.actions}>
           <Button
             style={styles.button}
@@ -67,8 +56,6 @@ const useStyles = makeStyles((theme) => ({
     padding: Spacing.lg,
     width: '88%',
   },
-  scrollView: { borderRadius: Radius.control, flexGrow: 0 },
-  text: { gap: Spacing.sm, padding: Spacing.xs },
   // The buttons share a row in landscape and on a tablet.
   actions: {
     flexDirection: 'row-reverse',

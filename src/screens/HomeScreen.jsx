@@ -13,21 +13,23 @@ import { EntitlementNotice } from '@/components/subscription/EntitlementNotice';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOpenSession } from '@/hooks/useOpenSession';
 import { usePaywallAfterSignIn } from '@/hooks/usePaywallAfterSignIn';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { ROUTES } from '@/navigation/routes';
 import { selectPresetCount } from '@/store/presetsSlice';
 import { IconName } from '@/theme/icons';
-import { Spacing } from '@/theme/layout';
+import { FORM_MAX_WIDTH, Spacing } from '@/theme/layout';
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isTablet = useWindowLayout() === 'tablet';
   const openSession = useOpenSession();
   const presetCount = useSelector(selectPresetCount);
 
   usePaywallAfterSignIn();
 
   return (
-    <HeroScreen contentStyle={styles.content} hero={<HomeHero />} maxWidth={HOME_MAX_WIDTH}>
+    <HeroScreen contentStyle={styles.content} hero={<HomeHero />} maxWidth={isTablet ? HOME_MAX_WIDTH : FORM_MAX_WIDTH}>
       {isOffline && <OfflineBanner message={t('account:home.offline')} />}
       <EntitlementNotice />
       <View style={styles.cards}>

@@ -154,6 +154,7 @@ describe('account deletion', () => {
     await pressAndConfirm('Delete account');
 
     expect(selectIsSignedIn(store.getState())).toBe(true);
+    expect(screen.getByRole('alert')).toHaveTextContent(/^We couldn’t delete your account\. We can’t reach the server/);
     expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
   });
 });

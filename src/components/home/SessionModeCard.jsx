@@ -21,7 +21,7 @@ export function SessionModeCard({ icon, title, description, isDisabled = false, 
   const isShortWindow = useIsShortWindow();
   const styles = useStyles();
   const phoneIconSize = isNarrowWindow || isShortWindow ? 48 : 64;
-  const hasChevron = !children && !isDisabled && !isNarrowWindow;
+  const hasChevron = !children && !isDisabled && !isNarrowWindow && !isTablet;
 
   return (
     <Card

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { FormTextField } from '@/components/FormTextField';
+import { Grid } from '@/components/Grid';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Switch } from '@/components/Switch';
 import { Text } from '@/components/Text';
@@ -27,15 +28,10 @@ export function PresetFields({ control }) {
         name="label"
       />
       <Card style={styles.card}>
-        <View style={styles.numberRow}>
-          <NumberField control={control} label={t('session:controls.speed')} name="speed" style={styles.numberField} />
-          <NumberField
-            control={control}
-            label={t('session:controls.volume')}
-            name="volume"
-            style={styles.numberField}
-          />
-        </View>
+        <Grid minColumnWidth={110}>
+          <NumberField control={control} label={t('session:controls.speed')} name="speed" />
+          <NumberField control={control} label={t('session:controls.volume')} name="volume" />
+        </Grid>
         <OptionField
           isInline
           control={control}
@@ -127,8 +123,6 @@ function SwitchField({ control, name, label }) {
 
 const styles = StyleSheet.create({
   card: { gap: Spacing.lg },
-  numberRow: { flexDirection: 'row', gap: Spacing.md },
-  numberField: { flex: 1 },
   switchCard: { gap: Spacing.xs, paddingVertical: Spacing.sm },
   switchRow: { alignItems: 'center', flexDirection: 'row', gap: Spacing.md },
   switchLabel: { flex: 1 },

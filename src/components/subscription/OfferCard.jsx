@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
@@ -14,6 +15,7 @@ const BORDER_WIDTH = 2;
 
 export function OfferCard({ offer, isSelected, isDisabled, onPress }) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const styles = useStyles();
   const textKeys = PLAN_TEXT_KEYS[offer.planId];
 
@@ -22,7 +24,7 @@ export function OfferCard({ offer, isSelected, isDisabled, onPress }) {
       aria-checked={isSelected}
       isDisabled={isDisabled}
       role="radio"
-      style={[styles.card, isSelected && styles.selected]}
+      style={[styles.card, isShortWindow && styles.shortCard, isSelected && styles.selected]}
       onPress={onPress}
     >
       <Icon
@@ -51,6 +53,7 @@ const useStyles = makeStyles((theme) => ({
     gap: Spacing.md,
     padding: Spacing.lg - BORDER_WIDTH,
   },
+  shortCard: { paddingVertical: Spacing.sm },
   selected: { borderColor: theme.colors.primary },
   // A price that does not fit beside the labels moves below them.
   details: { alignItems: 'center', columnGap: Spacing.md, flex: 1, flexDirection: 'row', flexWrap: 'wrap' },

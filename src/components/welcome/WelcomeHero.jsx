@@ -7,6 +7,7 @@ import { Logo } from '@/components/Logo';
 import { Ripples } from '@/components/Ripples';
 import { Text } from '@/components/Text';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { Spacing } from '@/theme/layout';
@@ -15,9 +16,10 @@ import { Spacing } from '@/theme/layout';
 export function WelcomeHero({ isCodeStep }) {
   const { t } = useTranslation();
   const layout = useWindowLayout();
+  const isNarrowWindow = useIsNarrowWindow();
   const isShortWindow = useIsShortWindow();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isCollapsed = layout === 'phone' && (isCodeStep || isKeyboardVisible || isShortWindow);
+  const isCollapsed = layout === 'phone' && (isCodeStep || isKeyboardVisible || isNarrowWindow || isShortWindow);
 
   return (
     <>
