@@ -1,12 +1,17 @@
 // Keeps `sentAt` unique when the clock's resolution gives two messages the same time.
 const MIN_SENT_AT_STEP_MS = 0.001;
+const MAX_CLOCK_ORIGIN_MS = 2 ** 36;
 
 /**
  * Tracks the round trips between the therapist's device and the viewer. An open socket proves nothing: the client
  * counts as connected only while the viewer acknowledges this device's messages.
  */
 export function createHeartbeatMonitor(timeouts) {
-  const createdAtMs = performance.now();
+  // On a phone performance.now() is the uptime, which Apple forbids sending off the device. A random origin hides it,
+  // and separates this controller's `sentAt` values from another's.
+  const clockOffsetMs = Math.floor(Math.random() * MAX_CLOCK_ORIGIN_MS - performance.now());
+  const getTimeMs = () => performance.now() + clockOffsetMs;
+  const createdAtMs = getTimeMs();
   let latestSentAt = -Infinity;
   let acknowledgedSentAt = -Infinity;
   let viewerClockOffsetMs = null;
@@ -15,17 +20,19 @@ export function createHeartbeatMonitor(timeouts) {
   let isPathOpen = false;
 
   return {
+    /** The clock of `sentAt`. */
+    getTimeMs,
     getLatestSentAt: () => latestSentAt,
     getAcknowledgedSentAt: () => acknowledgedSentAt,
-    hasRecentRoundTrip: () => isPathOpen && performance.now() - acknowledgedSentAt <= timeouts.maxCommandAgeMs,
+    hasRecentRoundTrip: () => isPathOpen && getTimeMs() - acknowledgedSentAt <= timeouts.maxCommandAgeMs,
 
     /** Returns the timestamps of an outgoing message. `viewerTimeMs` is never ahead of the viewer's clock. */
     createTimestamps() {
-      latestSentAt = Math.max(performance.now(), latestSentAt + MIN_SENT_AT_STEP_MS);
+      latestSentAt = Math.max(getTimeMs(), latestSentAt + MIN_SENT_AT_STEP_MS);
 
       return {
         sentAt: latestSentAt,
-        viewerTimeMs: viewerClockOffsetMs === null ? null : performance.now() + viewerClockOffsetMs,
+        viewerTimeMs: viewerClockOffsetMs === null ? null : getTimeMs() + viewerClockOffsetMs,
       };
     },
 
@@ -33,7 +40,7 @@ export function createHeartbeatMonitor(timeouts) {
     recordReport({ appliedSentAt, sentAt }) {
       const isAcknowledgement = appliedSentAt !== null && createdAtMs <= appliedSentAt && appliedSentAt <= latestSentAt;
 
-      viewerClockOffsetMs = sentAt - performance.now();
+      viewerClockOffsetMs = sentAt - getTimeMs();
 
       if (isAcknowledgement) {
         acknowledgedSentAt = appliedSentAt;
@@ -63,7 +70,7 @@ export function createHeartbeatMonitor(timeouts) {
     },
 
     getClientStatus() {
-      const ageMs = performance.now() - acknowledgedSentAt;
+      const ageMs = getTimeMs() - acknowledgedSentAt;
 
       if (!hasClientResponded) {
         return 'waiting';

@@ -10,9 +10,10 @@ const COMMANDS_BY_INTENT = { running: 'start', paused: 'pause', stopped: 'stop' 
  * Reconciles the therapist's intent ('running', 'paused' or 'stopped') with what the viewer reports.
  *
  * @param {object} options
+ * @param {() => number} options.getTimeMs The clock of `sentAt`.
  * @param {(type: string, fields?: object) => number} options.sendCommand Sends a command and returns its `sentAt`.
  */
-export function createTherapistRun({ timeouts, sendCommand }) {
+export function createTherapistRun({ getTimeMs, timeouts, sendCommand }) {
   const reportedRun = createReportedRun();
   const sessionTimer = createSessionTimer();
   let runId = null;
@@ -25,7 +26,7 @@ export function createTherapistRun({ timeouts, sendCommand }) {
   // Upper bound of the viewer's heartbeat deadline, for as long as the viewer may be playing.
   let viewerDeadlineMs = -Infinity;
 
-  const canViewerBePlaying = () => performance.now() < viewerDeadlineMs;
+  const canViewerBePlaying = () => getTimeMs() < viewerDeadlineMs;
 
   function issueCommand(type, nextRunIntent, fields) {
     runIntent = nextRunIntent;
@@ -114,7 +115,7 @@ export function createTherapistRun({ timeouts, sendCommand }) {
   }
 
   function getUnconfirmedCommand() {
-    const isOverdue = pendingSentAt !== null && performance.now() - pendingSentAt >= timeouts.confirmationTimeoutMs;
+    const isOverdue = pendingSentAt !== null && getTimeMs() - pendingSentAt >= timeouts.confirmationTimeoutMs;
 
     if (!isOverdue || !canViewerBePlaying()) {
       return null;
@@ -158,7 +159,7 @@ export function createTherapistRun({ timeouts, sendCommand }) {
     canResumeAutomatically: () => runIntent === 'paused' && pauseReason === 'connection' && pendingSentAt === null,
 
     expireAutomaticResume() {
-      if (pauseReason === 'connection' && performance.now() - outageStartedAtMs > timeouts.maxAutoResumeOutageMs) {
+      if (pauseReason === 'connection' && getTimeMs() - outageStartedAtMs > timeouts.maxAutoResumeOutageMs) {
         pauseReason = 'longOutage';
       }
     },

@@ -15,7 +15,7 @@ export function createTherapistSession({ config, sessionId, accessToken }) {
   const timeouts = getTimeouts(config);
   const controllerId = createId();
   const monitor = createHeartbeatMonitor(timeouts);
-  const therapistRun = createTherapistRun({ timeouts, sendCommand: sendMessage });
+  const therapistRun = createTherapistRun({ getTimeMs: monitor.getTimeMs, timeouts, sendCommand: sendMessage });
   const startLock = createStartLock();
   let settings = DEFAULT_SETTINGS;
   let sentSettings = settings;
@@ -95,9 +95,9 @@ export function createTherapistSession({ config, sessionId, accessToken }) {
   function refreshState() {
     applyTimeouts();
 
-    if (performance.now() - heartbeatSentAtMs >= timeouts.heartbeatIntervalMs) {
+    if (monitor.getTimeMs() - heartbeatSentAtMs >= timeouts.heartbeatIntervalMs) {
       sendHeartbeat();
-    } else if (settings !== sentSettings && performance.now() - monitor.getLatestSentAt() >= REFRESH_INTERVAL_MS) {
+    } else if (settings !== sentSettings && monitor.getTimeMs() - monitor.getLatestSentAt() >= REFRESH_INTERVAL_MS) {
       sendMessage('settings');
     }
 

@@ -13,11 +13,12 @@ const MAX_DRIFT_RATIO = 0.001;
  * the counters stay aligned with the beeps and keep advancing when the audio clock does not.
  */
 export function createRunClock(context) {
-  let correctionMs = 0;
+  // Starts at 0, because the viewer reports this time and a phone's performance.now() would reveal its uptime.
+  let correctionMs = -Math.floor(performance.now());
   let latestTimeMs = -Infinity;
   let alignedAtMs = performance.now();
   let previousAudioTime = context.currentTime;
-  let audioOffsetMs = previousAudioTime * 1000 - alignedAtMs;
+  let audioOffsetMs = previousAudioTime * 1000 - (alignedAtMs + correctionMs);
 
   const getSmoothedTimeMs = () => performance.now() + correctionMs;
 
