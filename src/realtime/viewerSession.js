@@ -7,6 +7,9 @@ import { isInProgressPhase } from '@/stimulation/runState';
 import { isSoundEnabled } from '@/stimulation/settings';
 import { createSnapshotStore } from '@/utils/snapshotStore';
 
+// After these the client cannot rejoin.
+const FINAL_CLOSE_CODES = ['session_ended', 'session_expired', 'credentials_replaced'];
+
 /** The client's side of an online session. Create it in a tap handler: a browser starts audio only in a gesture. */
 export function createViewerSession({ adapters }) {
   const timeouts = getTimeouts(adapters.config);
@@ -140,6 +143,11 @@ export function createViewerSession({ adapters }) {
     }
 
     refreshState({ mustReport: true });
+
+    // An open audio context keeps a phone app running in the background, and on Android shows a notification.
+    if (FINAL_CLOSE_CODES.includes(connection.getCloseCode())) {
+      playback.dispose();
+    }
   }
 
   return {
