@@ -4,7 +4,7 @@ import { selectAccount, selectIsSignedIn, signedIn } from '@/store/accountSlice'
 import { signOut } from '@/store/api/authApi';
 import { joinCredentialsIssued, selectAccessToken, selectSessionPassword } from '@/store/credentialsSlice';
 import { selectEntitlementStatus } from '@/store/entitlementSlice';
-import storedStateV1 from '@/store/fixtures/storedStateV1.json';
+import storedStateV1 from '@/store/fixtures/state-v1.json';
 import { selectLanguageCode } from '@/store/languageSlice';
 import { selectPendingEndSessionIds } from '@/store/onlineSessionSlice';
 
