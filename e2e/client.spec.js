@@ -5,6 +5,7 @@ import { expect, test } from './support/fixtures';
 import { createOnlineSession, joinAsClient, submitJoinCredentials } from './support/onlineSession';
 import { getSessionScreen } from './support/sessionScreen';
 import { getStimulusPositions, startStimulusRecording } from './support/stimulusRecorder';
+import { tapButtons } from './support/taps';
 
 async function openJoinScreen(openApp) {
   const therapistPage = await openApp();
@@ -26,6 +27,12 @@ async function selectLook(clientPage, optionNames) {
   await clientPage.getByRole('button', { name: 'Done' }).click();
 }
 
+function findNearestPosition(positions, beep) {
+  const getDistanceMs = ({ pageTimeMs }) => Math.abs(pageTimeMs - beep.pageTimeMs);
+
+  return positions.toSorted((first, second) => getDistanceMs(first) - getDistanceMs(second))[0];
+}
+
 test('acceptance check 9: a new look changes neither the settings nor the rhythm', async ({ openApp }) => {
   const { therapistPage, clientPage, joinDetails } = await openJoinScreen(openApp);
   const canvas = clientPage.getByTestId('viewer-canvas');
@@ -37,6 +44,8 @@ test('acceptance check 9: a new look changes neither the settings nor the rhythm
   await expect(stimulus).toHaveCSS('width', '40px');
   await getSessionScreen(therapistPage).startButton.click();
   await waitForBeeps(clientPage, 1);
+  // The Viewer's theme is the look's background. site.spec.js checks the dark one.
+  await expectNoAxeViolations(clientPage);
 
   await selectLook(clientPage, ['Orb', 'Dark', 'L']);
 
@@ -50,6 +59,12 @@ test('acceptance check 9: a new look changes neither the settings nor the rhythm
   const intervalsMs = beeps.slice(1).map((beep, index) => Math.round(beep.onsetMs - beeps[index].onsetMs));
 
   expect(new Set(intervalsMs)).toEqual(new Set([675]));
+
+  await test.step('from a join link, the returning client reaches the Viewer in 1 tap', async () => {
+    await clientPage.goto(`/join${new URL(joinDetails.joinUrl).hash}`);
+    await tapButtons(clientPage, ['Join']);
+    await expect(clientPage.getByRole('button', { name: 'Look settings' })).toBeVisible();
+  });
 });
 
 test('acceptance check 11: five wrong passwords lock joining for 10 minutes', async ({ openApp, openSite }) => {
@@ -80,16 +95,16 @@ test('Arabic mirrors the Viewer during a session, but not the stimulus', async (
   await clientPage.getByRole('button', { name: 'Language English' }).click();
   await clientPage.getByRole('radio', { name: 'العربية' }).click();
   await startStimulusRecording(clientPage);
-  await therapistPage.getByRole('slider', { name: 'Speed' }).press('Home');
+  await getSessionScreen(therapistPage).setSpeed(1);
   await getSessionScreen(therapistPage).startButton.click();
 
-  const [, rightBeep, leftBeep] = await waitForBeeps(clientPage, 4);
+  const [, rightBeep, leftBeep] = await waitForBeeps(clientPage, 3);
   const positions = await getStimulusPositions(clientPage);
-  const getRelativeX = (beep) => positions.find(({ pageTimeMs }) => pageTimeMs >= beep.pageTimeMs).relativeX;
   const statusBounds = await clientPage.getByTestId('viewer-canvas').getByRole('status').boundingBox();
 
   expect(statusBounds.x).toBeGreaterThan(195);
   expect([leftBeep.side, rightBeep.side]).toEqual(['left', 'right']);
-  expect(getRelativeX(leftBeep)).toBeLessThan(0.5);
-  expect(getRelativeX(rightBeep)).toBeGreaterThan(0.5);
+  // At the edges, the center of the stimulus is at 0.16 and 0.84.
+  expect(findNearestPosition(positions, leftBeep).relativeX).toBeLessThan(0.25);
+  expect(findNearestPosition(positions, rightBeep).relativeX).toBeGreaterThan(0.75);
 });

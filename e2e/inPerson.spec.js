@@ -1,9 +1,11 @@
+import { relaunchWithPresets } from './screenshots/support/storedPresets';
 import { expectNoAxeViolations } from './support/accessibility';
 import { signIn } from './support/account';
 import { getBeeps, waitForBeeps } from './support/audioRecorder';
 import { expect, test } from './support/fixtures';
 import { callAdapter } from './support/previewFakes';
 import { openInPersonSession } from './support/sessionScreen';
+import { tapButtons } from './support/taps';
 
 function getOnsetIntervalsMs(beeps) {
   return beeps.slice(1).map((beep, index) => Math.round(beep.onsetMs - beeps[index].onsetMs));
@@ -80,6 +82,18 @@ test('acceptance check 3: Auto Set plays two sets of 24 passes, 3 s apart, and s
   expect(getOnsetIntervalsMs(beeps)).toEqual([...setIntervalsMs, 3150, ...setIntervalsMs]);
 });
 
+test('the first beep takes 2 taps from Home, or 4 with a preset', async ({ openApp }) => {
+  const page = await openApp();
+
+  await signIn(page);
+  await tapButtons(page, [/^In person/, 'Start']);
+  expect((await waitForBeeps(page, 1))[0]).toMatchObject({ frequencyHz: 440, peak: 0.3 });
+
+  await relaunchWithPresets(page);
+  await tapButtons(page, [/^In person/, 'Preset', /^Fox/, 'Start']);
+  expect((await waitForBeeps(page, 1))[0]).toMatchObject({ frequencyHz: 220, peak: 0.45 });
+});
+
 test('Stop acts when it is pressed, and a release after the Start lock starts nothing', async ({ openApp }) => {
   const page = await openApp();
 
@@ -106,12 +120,13 @@ test('Stop acts when it is pressed, and a release after the Start lock starts no
   await expect(session.setCount).toHaveText('2');
 });
 
-test('Stop is fully visible and stays in place when a message appears, in every layout', async ({ openApp }) => {
+test('Stop is fully visible, and a new status and message move no control, in every layout', async ({ openApp }) => {
   const page = await openApp();
 
   await signIn(page);
 
   const session = await openInPersonSession(page);
+  const speedSlider = page.getByRole('slider', { name: 'Speed' });
 
   await session.startButton.click();
 
@@ -125,12 +140,15 @@ test('Stop is fully visible and stays in place when a message appears, in every 
     await session.stopButton.hover();
 
     const bounds = await session.stopButton.boundingBox();
+    const sliderBounds = await speedSlider.boundingBox();
 
-    await callAdapter(page, 'audioSession', 'interrupt');
+    await callAdapter(page, 'audioRoute', 'setRoute', { outputType: 'speaker' });
     await expect(session.resumeButton).toBeInViewport({ ratio: 1 });
     await expect(session.stopButton).toBeInViewport({ ratio: 1 });
     expect(await session.stopButton.boundingBox()).toEqual(bounds);
+    expect(await speedSlider.boundingBox()).toEqual(sliderBounds);
     expect(bounds.height).toBeGreaterThanOrEqual(88);
+    await callAdapter(page, 'audioRoute', 'setRoute', { outputType: 'wired' });
     await session.resumeButton.click();
   }
 });

@@ -10,6 +10,7 @@ import { getSessionScreen } from './support/sessionScreen';
 import { getStimulusPositions, startStimulusRecording } from './support/stimulusRecorder';
 
 const PRESET_LABEL = 'Zephyrine';
+const TEXT_COLORS = { light: 'rgb(22, 38, 42)', dark: 'rgb(232, 240, 240)' };
 
 function getTimeOriginMs(page) {
   return page.evaluate(() => performance.timeOrigin);
@@ -74,6 +75,7 @@ test('a therapist controls the light and sound of a client who joined with crede
     expect(Math.max(...positions.map(({ relativeX }) => relativeX))).toBeGreaterThan(0.75);
     expect(await getBeeps(therapistPage)).toEqual([]);
     await expect(panel.message).toHaveText('Set 1 · playing for your client');
+    await expectNoAxeViolations(therapistPage);
   });
 
   await test.step('End session ends it for the client', async () => {
@@ -83,20 +85,25 @@ test('a therapist controls the light and sound of a client who joined with crede
   });
 });
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`the QR code in a screenshot of the ${colorScheme} theme is the join link`, async ({ openApp }) => {
-    const page = await openApp({ colorScheme, deviceScaleFactor: 2 });
+test('the QR code in a screenshot of either theme is the join link', async ({ openApp }) => {
+  const page = await openApp({ deviceScaleFactor: 2 });
 
-    await signIn(page);
+  await signIn(page);
 
-    const { joinUrl } = await createOnlineSession(page);
+  const { joinUrl } = await createOnlineSession(page);
+
+  expect(joinUrl).toMatch(/\/join#[A-Z0-9]{8}$/);
+  await expectNoAxeViolations(page);
+
+  for (const [colorScheme, textColor] of Object.entries(TEXT_COLORS)) {
+    await page.emulateMedia({ colorScheme });
+    await expect(page.getByTestId('join-username')).toHaveCSS('color', textColor);
+
     const { data, height, width } = PNG.sync.read(await page.screenshot());
 
-    expect(joinUrl).toMatch(/\/join#[A-Z0-9]{8}$/);
-    expect(jsQR(data, width, height, { inversionAttempts: 'dontInvert' })?.data).toBe(joinUrl);
-    await expectNoAxeViolations(page);
-  });
-}
+    expect(jsQR(data, width, height, { inversionAttempts: 'dontInvert' })?.data, colorScheme).toBe(joinUrl);
+  }
+});
 
 test('no request or socket frame contains the label of the preset in use', async ({ openApp, openSite }) => {
   const page = await openApp();
