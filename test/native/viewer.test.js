@@ -78,6 +78,25 @@ it('removes the notification and the observers when the client leaves', async ()
   expect(device.audioRoute.isObserving).toBe(false);
 });
 
+it('releases the audio when the therapist ends the session', async () => {
+  await startViewerRun();
+
+  await act(async () => therapist.end());
+  await advanceTime(500);
+
+  expect(screen.getByText(/^Session ended by therapist/)).toBeOnTheScreen();
+  expect(device.audioContext.state).toBe('closed');
+  expect(device.audioApi.notification).toBeNull();
+});
+
+it.each(['pointerDown', 'touchStart'])('pauses on %s, which is all that a second finger sends', async (eventName) => {
+  await startViewerRun();
+
+  await fireEventAsync(screen.getByRole('button', { name: 'Pause' }), eventName);
+
+  expect(await recordBeeps(2000)).toEqual([]);
+});
+
 it('runs silently without headphones and tells both sides', async () => {
   expect(await startViewerRun({ outputType: 'speaker' })).toEqual([]);
   expect(screen.getByText('Connect headphones to hear the sound.')).toBeOnTheScreen();
