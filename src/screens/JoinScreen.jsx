@@ -11,6 +11,7 @@ import { JoinErrorNotice } from '@/components/client/JoinErrorNotice';
 import { Notice } from '@/components/Notice';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
+import { isRetryableError } from '@/errors/isRetryableError';
 import { joinSchema } from '@/forms/joinSchema';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useAdapters } from '@/services/AdaptersContext';
@@ -19,7 +20,6 @@ import { Spacing } from '@/theme/layout';
 import { parseJoinCode } from '@/utils/joinLink';
 
 const FORM_OPTIONS = { defaultValues: { username: '', password: '' }, resolver: standardSchemaResolver(joinSchema) };
-const RETRYABLE_ERROR_CODES = ['service_unavailable', 'timeout', 'unreachable'];
 
 export function JoinScreen({
   joinCode,
@@ -38,7 +38,7 @@ export function JoinScreen({
   const form = useForm(FORM_OPTIONS);
   const styles = useStyles();
   const submit = joinCode ? () => onJoin({ joinCode }) : form.handleSubmit((credentials) => onJoin(credentials));
-  const submitTitle = RETRYABLE_ERROR_CODES.includes(error?.errorCode) ? t('common:retry') : t('client:join.submit');
+  const submitTitle = isRetryableError(error) ? t('common:retry') : t('client:join.submit');
   const clearError = () => onErrorChange(null);
 
   function changeJoinCode(newJoinCode) {

@@ -1,5 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { ROUTES } from '@/navigation/routes';
 import { DEFAULT_SETTINGS } from '@/stimulation/settings';
@@ -8,7 +7,7 @@ import { selectSessionPassword } from '@/store/credentialsSlice';
 import { selectPendingEndSessionIds } from '@/store/onlineSessionSlice';
 
 import { createErrorResponse, NO_RESPONSE, ONLINE_SESSION, UNREACHABLE } from '../../test/fakeApi';
-import { advanceTime, pressButton } from '../../test/interactions';
+import { advanceTime, pressButton, setAppState } from '../../test/interactions';
 import { CONNECTED, CREATED_RESPONSE, PLAYING, renderOnlineSession } from '../../test/renderOnlineSession';
 
 const STOP_ADVICE = 'Stop is not confirmed. Tell your client to look away and remove their headphones.';
@@ -144,7 +143,7 @@ describe('panel', () => {
   it('tells the session when the app goes to the background', async () => {
     const { session } = await renderOnlineSession({ snapshot: PLAYING });
 
-    await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+    await setAppState('background');
 
     expect(session.setIsInBackground).toHaveBeenLastCalledWith(true);
   });

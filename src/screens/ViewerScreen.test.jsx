@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
-import { AppState, BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { DEFAULT_LOOK } from '@/look/look';
 import { loadLook } from '@/look/lookStorage';
@@ -8,7 +8,7 @@ import { ViewerScreen } from '@/screens/ViewerScreen';
 import { DEFAULT_SETTINGS } from '@/stimulation/settings';
 
 import { createFakeViewerSession } from '../../test/fakeViewerSession';
-import { pressButton } from '../../test/interactions';
+import { pressButton, setAppState } from '../../test/interactions';
 import { renderWithProviders } from '../../test/renderWithProviders';
 
 jest.useFakeTimers();
@@ -94,7 +94,7 @@ it.each([
 it('reports that the app is in the background', async () => {
   const { session } = await renderViewer();
 
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+  await setAppState('background');
 
   expect(session.setIsInBackground).toHaveBeenLastCalledWith(true);
 });

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RequestErrorNotice } from '@/components/account/RequestErrorNotice';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { getApiErrorMessage } from '@/errors/getApiErrorMessage';
 import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
 
@@ -31,7 +31,7 @@ export function ReplaceDetailsButton({ replacement: { error, isLoading, replaceD
 
   return (
     <>
-      {!!error && <Notice message={getApiErrorMessage(t, error)} variant="danger" />}
+      {!!error && <RequestErrorNotice error={error} />}
       <Button
         isCompact
         icon={IconName.refresh}

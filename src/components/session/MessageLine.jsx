@@ -45,7 +45,7 @@ export function MessageLine({ message: { text, variant }, action }) {
 const styles = StyleSheet.create({
   line: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm, marginVertical: Spacing.sm },
   alert: { borderRadius: Radius.card, padding: Spacing.sm, paddingStart: Spacing.md },
-  // The action keeps its own width beside the text, and fills the line when it has to go below.
-  text: { flexBasis: 170, flexGrow: 1000 },
-  action: { flexGrow: 1, maxWidth: '100%' },
+  text: { flexBasis: 170, flexGrow: 1 },
+  // Never the full width, where a thumb that aims for Stop could land on Resume.
+  action: { marginStart: 'auto', maxWidth: '100%' },
 });

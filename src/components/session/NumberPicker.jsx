@@ -1,6 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
 import { makeStyles, useTheme } from '@rneui/themed';
-import { Platform } from 'react-native';
 
 import { Stepper } from '@/components/Stepper';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -43,6 +42,5 @@ const useStyles = makeStyles((theme) => ({
     marginVertical: Spacing.xs,
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: Spacing.md,
-    ...Platform.select({ web: { appearance: 'none', cursor: 'pointer', textAlign: 'center' } }),
   },
 }));

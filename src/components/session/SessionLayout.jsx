@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RunControls } from '@/components/session/RunControls';
 import { SessionHero } from '@/components/session/SessionHero';
 import { useSessionLayout } from '@/components/session/useSessionLayout';
+import { useStopWhenUnfocused } from '@/hooks/useStopWhenUnfocused';
 import { CONTROL_HEIGHT, Radius, Spacing } from '@/theme/layout';
 
 const CONTENT_MAX_WIDTH = 960;
@@ -17,6 +18,8 @@ export function SessionLayout({ session, getMessage, children, ...heroProps }) {
   const insets = useSafeAreaInsets();
   const { heroWidth, isSplit, runButtonHeight, sideInset } = useSessionLayout();
   const styles = useStyles();
+
+  useStopWhenUnfocused(session);
 
   const footer = (
     <View style={[!isSplit && styles.column, { paddingBottom: Math.max(insets.bottom, Spacing.lg) }]}>

@@ -2,10 +2,9 @@ import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RequestErrorNotice } from '@/components/account/RequestErrorNotice';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
-import { getApiErrorMessage } from '@/errors/getApiErrorMessage';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Spacing } from '@/theme/layout';
 
@@ -21,7 +20,7 @@ export function ViewerMessage({ message, isDisconnected, rejoin, onExit }) {
       <EmptyState icon={icon} message={textKey && t(textKey)} title={t(titleKey)}>
         {isDisconnected && (
           <>
-            {rejoin.error && <Notice message={getApiErrorMessage(t, rejoin.error)} variant="danger" />}
+            {rejoin.error && <RequestErrorNotice error={rejoin.error} />}
             <View style={styles.actions}>
               <Button style={styles.action} title={t('common:close')} variant="outline" onPress={onExit} />
               {rejoinKey && (

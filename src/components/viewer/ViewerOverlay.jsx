@@ -50,7 +50,7 @@ export function ViewerOverlay({ session, state, rejoin, isPreview, Actions, onEx
           <AudioNotice audioStatus={state.audioStatus} session={session} />
           {state.isBeforeFirstRun && !message && state.audioStatus === 'ok' && (
             <View style={styles.greeting}>
-              <Text isCentered maxFontSizeMultiplier={1.15}>
+              <Text isCentered color="textSecondary" maxFontSizeMultiplier={1.15}>
                 {t('client:viewer.waiting.message')}
               </Text>
             </View>
@@ -76,7 +76,7 @@ const useStyles = makeStyles({
   topBar: { alignItems: 'center', flexDirection: 'row', minHeight: TOUCH_TARGET_SIZE },
   status: { flex: 1, marginStart: Spacing.sm },
   content: { alignSelf: 'center', flexGrow: 1, maxWidth: FORM_MAX_WIDTH, width: '100%' },
-  greeting: { flexGrow: 0.7, justifyContent: 'center', paddingHorizontal: '12%' },
+  greeting: { flexGrow: 0.7, justifyContent: 'center', paddingHorizontal: '15%' },
   center: { flexGrow: 1 },
   pause: { alignItems: 'center' },
 });
