@@ -9,7 +9,7 @@ export default defineConfig(({ mode }) =>
   mergeConfig(createSharedConfig({ name: `preview-${PREVIEW_PORT}`, mode }), {
     root: fileURLToPath(new URL('.', import.meta.url)),
     resolve: {
-      alias: [{ find: /^react-native$/, replacement: fileURLToPath(new URL('reactNativeWeb.jsx', import.meta.url)) }],
+      alias: [{ find: /^react-native$/, replacement: fileURLToPath(new URL('reactNativeWeb.js', import.meta.url)) }],
     },
     define: {
       'import.meta.env.API_URL': JSON.stringify(API_URL),

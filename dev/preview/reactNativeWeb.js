@@ -1,4 +1,6 @@
 // react-native-web has no font scale. This adds a phone's: `fontScale`, `allowFontScaling` and `maxFontSizeMultiplier`.
+// Libraries import this file too, and Vite's dependency optimizer cannot bundle a .jsx file into them.
+import { createElement } from 'react';
 import {
   StyleSheet,
   useWindowDimensions as useUnscaledWindowDimensions,
@@ -19,7 +21,7 @@ function withFontScale(Component) {
       lineHeight: lineHeight && lineHeight * multiplier,
     };
 
-    return <Component style={multiplier === 1 ? style : [style, scaledStyle]} {...props} />;
+    return createElement(Component, { ...props, style: multiplier === 1 ? style : [style, scaledStyle] });
   };
 }
 
