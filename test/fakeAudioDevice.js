@@ -1,55 +1,26 @@
+import { createFakeAudioRoute } from '../dev/fakeAudioRoute';
+import { createFakeAudioSession } from '../dev/fakeAudioSession';
+import { createFakeAudio } from './fakeAdapters';
 import { FakeAudioContext } from './fakeAudioContext';
 
 const RENDER_INTERVAL_MS = 20;
 
 /**
- * The audio adapters of one device, for tests under Jest's fake timers. `clockRate` is the speed of the audio clock
- * relative to `performance.now()`.
+ * The audio adapters of one device whose audio clock runs, for tests under Jest's fake timers. `clockRate` is the
+ * speed of that clock relative to `performance.now()`.
  */
 export function createFakeAudioDevice({ outputType = 'wired', clockRate = 1 } = {}) {
   const context = new FakeAudioContext();
-  const audioSession = { setIsPlaying: jest.fn(), release: jest.fn() };
-  let route = { outputType, isMono: false, outputLatencyMs: 0 };
-  let routeListener = null;
-  let audioSessionOptions = null;
+  const audioRoute = createFakeAudioRoute({ outputType });
+  const audioSession = createFakeAudioSession();
 
   setInterval(() => context.render(RENDER_INTERVAL_MS * clockRate), RENDER_INTERVAL_MS);
 
   return {
+    adapters: { audio: createFakeAudio(() => context), audioRoute, audioSession },
     context,
-    audioSession,
-    interruptAudio: () => audioSessionOptions.onInterruption(),
-
-    setRoute(changes) {
-      route = { ...route, ...changes };
-      routeListener(route);
-    },
-
-    adapters: {
-      audio: {
-        createContext: () => context,
-        getOutputLatencyMs: () => 0,
-        setEndedListener(source, listener) {
-          source.onEnded = listener;
-        },
-      },
-      audioRoute: {
-        getRoute: async () => route,
-        subscribe(listener) {
-          routeListener = listener;
-
-          return () => {
-            routeListener = null;
-          };
-        },
-      },
-      audioSession: {
-        activate(options) {
-          audioSessionOptions = options;
-
-          return audioSession;
-        },
-      },
-    },
+    interruptAudio: audioSession.interrupt,
+    isAudioSessionActive: audioSession.isActive,
+    setRoute: audioRoute.setRoute,
   };
 }

@@ -240,7 +240,7 @@ describe('leaving', () => {
     await advanceTime(1000);
 
     expect(navigationRef.getCurrentRoute().name).toBe(ROUTES.HOME);
-    expect(device.audioSession.release).toHaveBeenCalledTimes(1);
+    expect(device.isAudioSessionActive()).toBe(false);
     expect(adapters.keepAwake.activate.mock.results[0].value).toHaveBeenCalledTimes(1);
   });
 
@@ -254,7 +254,7 @@ describe('leaving', () => {
       name: ROUTES.PRESET_EDITOR,
       params: { settings: { speed: 9 } },
     });
-    expect(device.audioSession.release).not.toHaveBeenCalled();
+    expect(device.isAudioSessionActive()).toBe(true);
   });
 });
 

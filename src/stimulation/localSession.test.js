@@ -168,10 +168,10 @@ describe('audio clock', () => {
 });
 
 it('closes the context and releases the audio session on dispose', async () => {
-  const { audioSession, context, session } = await createStartedSession();
+  const { context, isAudioSessionActive, session } = await createStartedSession();
 
   session.dispose();
 
   expect(context.state).toBe('closed');
-  expect(audioSession.release).toHaveBeenCalledTimes(1);
+  expect(isAudioSessionActive()).toBe(false);
 });
