@@ -3,8 +3,12 @@
 /* The gap takes the page's color, so that the ring is visible on the header and on a solid button too. */
 :focus-visible:where(:not(input, [role='dialog'])) {
   outline: 2px solid #0f5c63;
-  outline-offset: 2px;
   box-shadow: 0 0 0 2px #f6f4ef;
+}
+
+/* Without specificity, so that a row in a clipping list can move the ring inside itself. */
+:where(:focus-visible) {
+  outline-offset: 2px;
 }
 
 @media (prefers-color-scheme: dark) {

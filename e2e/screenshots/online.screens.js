@@ -49,6 +49,7 @@ test('Online: each viewer status, on both devices, moves no control', async ({ o
   }
 
   await therapist.pressButton('session:run.start');
+  await expect(therapist.page.getByTestId('set-time')).toHaveText(/0:[1-5]\d/);
   await captureStatus('playing', 'client:viewer.pause', 'online:viewer.playing', {
     progress: t('session:messages.playing', { set: 1 }),
   });

@@ -12,6 +12,9 @@ test('Presets: list', async ({ openApp, signIn, captureState, t }) => {
   await expect(row).toBeVisible();
   await captureState(page, 'presets-list');
 
+  await getButtonByText(page, 'AB').press('Tab');
+  await captureState(page, 'presets-row-focused');
+
   await page.getByRole('textbox', { name: t('presets:search') }).fill('Oak');
   await waitForText(page, t('presets:noResults.title'));
   await captureState(page, 'presets-no-results');

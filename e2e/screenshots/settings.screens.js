@@ -51,5 +51,6 @@ test('Settings: sign-out and deletion', async ({ openApp, signIn, captureState, 
   await dialog.getByRole('button', { name: t('account:settings.deleteAccount') }).click();
   await waitForText(page, t('account:settings.deleteFailed', { reason: t('errors:api.unreachable') }));
   await expect(dialog).toBeHidden();
+  await getButtonByText(page, t('common:retry')).scrollIntoViewIfNeeded();
   await captureState(page, 'settings-deletion-failed');
 });
