@@ -6,10 +6,11 @@ import {
   ACTIVE_ENTITLEMENT,
   createErrorResponse,
   createSignInResponse,
+  delayResponse,
   NO_RESPONSE,
   ONLINE_SESSION,
 } from '../test/fakeApi';
-import { advanceTime, pressButton, typeText } from '../test/interactions';
+import { advanceTime, openLink, pressButton, typeText } from '../test/interactions';
 import { relaunchApp, renderApp } from '../test/renderApp';
 
 jest.mock('socket.io-client', () => {
@@ -37,19 +38,12 @@ async function signIn(entitlement) {
   return result;
 }
 
-async function openLink(url) {
-  await act(async () => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
-}
-
 async function relaunchAfterWrite(adapters) {
   await advanceTime(1000);
   await relaunchApp(adapters);
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  Linking.addEventListener.mockClear();
-});
+beforeEach(() => jest.useFakeTimers());
 
 describe('start-up', () => {
   it('shows Home without waiting for the server', async () => {
@@ -119,9 +113,7 @@ describe('a 401', () => {
   });
 
   it('waits until the open session has ended', async () => {
-    const delayedResponse = () => new Promise((resolve) => setTimeout(resolve, 5000, UNAUTHORIZED));
-
-    await renderApp({ responses: { 'GET /account': delayedResponse } });
+    await renderApp({ responses: { 'GET /account': delayResponse(UNAUTHORIZED, 5000) } });
     await pressButton(/^In person/);
     await pressButton('Start');
     await advanceTime(6000);

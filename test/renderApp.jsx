@@ -27,7 +27,7 @@ export async function renderApp({ adapters: adapterOverrides, responses, ...sign
 }
 
 /** Launches the app on whatever AsyncStorage and `adapters.secureStorage` hold. */
-export async function launchApp(adapters) {
+async function launchApp(adapters) {
   render(<App adapters={adapters} />);
   await waitFor(() => expect(screen.queryByTestId('launch-screen')).toBeNull());
 }

@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { setTimeout as delay } from 'node:timers/promises';
 import { setUpTests } from 'react-native-reanimated';
 
 import { cancelConfirmation } from '@/confirm/requestConfirmation';
@@ -14,6 +15,9 @@ jest.mock('react-native-localize', () => require('react-native-localize/mock/jes
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 setUpTests();
+
+// Reanimated creates its frame callback registry in a real zero-delay timer, which must fire before any fake timer.
+beforeAll(() => delay(0));
 
 // The default of 1 s is too short for a first render on a loaded machine.
 configure({ asyncUtilTimeout: 8000 });

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ClientFlow } from '@/components/client/ClientFlow';
+import { ROUTES } from '@/navigation/routes';
 import { clientDeviceChanged, selectIsSignedIn } from '@/store/accountSlice';
 import { useJoinSessionMutation } from '@/store/api/sessionApi';
 import { changeLanguage } from '@/store/languageThunks';
@@ -16,11 +17,20 @@ export function ClientScreen({ navigation, route }) {
     return isSignedIn ? navigation.addListener('beforeRemove', () => dispatch(clientDeviceChanged(false))) : undefined;
   }, [dispatch, isSignedIn, navigation]);
 
+  function leaveScreen() {
+    if (navigation.canGoBack()) {
+      navigation.goBack();
+    } else {
+      // A sign-in or sign-out has removed the screens below this one.
+      navigation.replace(isSignedIn ? ROUTES.HOME : ROUTES.WELCOME);
+    }
+  }
+
   return (
     <ClientFlow
       joinCode={route.params?.joinCode}
       sendJoinRequest={(joinRequest) => joinSession(joinRequest).unwrap()}
-      onExit={() => navigation.goBack()}
+      onExit={leaveScreen}
       onJoined={() => dispatch(clientDeviceChanged(true))}
       onLanguageChange={(languageCode) => dispatch(changeLanguage(languageCode))}
     />

@@ -4,12 +4,12 @@ import { ROUTES } from '@/navigation/routes';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { selectPendingEndSessionIds } from '@/store/onlineSessionSlice';
 
-import { ACTIVE_ENTITLEMENT, createErrorResponse, ONLINE_SESSION } from '../../test/fakeApi';
+import { DAY_MS, EXPIRED_ENTITLEMENT } from '../../test/entitlements';
+import { createErrorResponse, ONLINE_SESSION } from '../../test/fakeApi';
 import { setIsConnected } from '../../test/fakeNetInfo';
 import { advanceTime, pressButton } from '../../test/interactions';
 import { renderWithProviders } from '../../test/renderWithProviders';
 
-const EXPIRED_ENTITLEMENT = { ...ACTIVE_ENTITLEMENT, status: 'expired' };
 const OPEN_SESSION = { data: ONLINE_SESSION };
 
 async function renderHome({ currentSession = createErrorResponse(404, 'session_not_found'), entitlement } = {}) {
@@ -93,6 +93,17 @@ describe('with an open session', () => {
     await pressButton('End it and start a new one');
     await pressButton('Cancel');
 
+    expect(selectPendingEndSessionIds(store.getState())).toEqual([]);
+  });
+
+  it('keeps it and shows no Paywall when the entitlement cannot be verified', async () => {
+    const { navigationRef, store } = await renderHome({ currentSession: OPEN_SESSION });
+
+    jest.setSystemTime(Date.now() + 8 * DAY_MS);
+    await pressButton('End it and start a new one');
+
+    expect(screen.getByText(/We couldn’t check your subscription/)).toBeOnTheScreen();
+    expect(navigationRef.getCurrentRoute().name).not.toBe(ROUTES.PAYWALL);
     expect(selectPendingEndSessionIds(store.getState())).toEqual([]);
   });
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { AccountSync } from '@/components/account/AccountSync';
 import { ROUTES } from '@/navigation/routes';
 import { PresetsScreen } from '@/screens/PresetsScreen';
 import { selectIsSignedIn } from '@/store/accountSlice';
@@ -67,9 +68,9 @@ describe('list', () => {
     ['account deletion', accountApi.endpoints.deleteAccount.initiate()],
   ])('keeps the presets after %s and a relaunch', async (_name, action) => {
     const responses = { 'DELETE /account': { status: 204 }, 'POST /auth/sign-out': { status: 204 } };
-    const { store } = await renderWithProviders(PresetsScreen, { responses });
+    const { store } = await renderWithProviders(<AccountSync isSessionOpen={false} />, { responses });
 
-    store.dispatch(action);
+    await act(async () => store.dispatch(action));
     await advanceTime(100);
     expect(selectIsSignedIn(store.getState())).toBe(false);
 

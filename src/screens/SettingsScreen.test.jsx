@@ -10,6 +10,7 @@ import { selectEntitlement } from '@/store/entitlementSlice';
 import { ACCOUNT } from '../../test/fakeApi';
 import { setIsConnected } from '../../test/fakeNetInfo';
 import { pressButton, typeText } from '../../test/interactions';
+import { renderApp } from '../../test/renderApp';
 import { renderWithProviders } from '../../test/renderWithProviders';
 
 const ACCOUNT_UPDATED = ({ body }) => ({ data: { ...ACCOUNT, ...body } });
@@ -140,11 +141,12 @@ describe('account deletion', () => {
   });
 
   it('signs out once the server confirms', async () => {
-    const { store } = await renderSettings({ 'DELETE /account': { status: 204 } });
+    await renderApp({ responses: { 'DELETE /account': { status: 204 } } });
+    await pressButton(/^Settings/);
 
     await pressAndConfirm('Delete account');
 
-    expect(selectIsSignedIn(store.getState())).toBe(false);
+    expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
     expect(screen.getByText('Your account has been deleted.')).toBeOnTheScreen();
   });
 

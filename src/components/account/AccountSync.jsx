@@ -3,25 +3,36 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { usePendingEndRetry } from '@/hooks/usePendingEndRetry';
-import { selectIsTokenRejected, signedOut } from '@/store/accountSlice';
+import { selectIsAccountDeleted, selectIsTokenRejected, signedOut } from '@/store/accountSlice';
 import { useGetAccountQuery } from '@/store/api/accountApi';
 import { showToast } from '@/toast/showToast';
 
-/** Refreshes the profile, retries unconfirmed session ends, and signs out after a 401 once no session is open. */
+/**
+ * Refreshes the profile and retries unconfirmed session ends. After a 401 or an account deletion, it signs out once no
+ * session is open.
+ */
 export function AccountSync({ isSessionOpen }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const isAccountDeleted = useSelector(selectIsAccountDeleted);
   const isTokenRejected = useSelector(selectIsTokenRejected);
 
   useGetAccountQuery();
   usePendingEndRetry();
 
   useEffect(() => {
-    if (isTokenRejected && !isSessionOpen) {
+    if (isSessionOpen) {
+      return;
+    }
+
+    if (isAccountDeleted) {
+      dispatch(signedOut());
+      showToast(t('account:settings.accountDeleted'));
+    } else if (isTokenRejected) {
       dispatch(signedOut());
       showToast(t('errors:api.unauthorized'), 'warning');
     }
-  }, [dispatch, isSessionOpen, isTokenRejected, t]);
+  }, [dispatch, isAccountDeleted, isSessionOpen, isTokenRejected, t]);
 
   return null;
 }

@@ -12,12 +12,11 @@ import { isRetryableError } from '@/errors/isRetryableError';
 import { useDeleteAccountMutation } from '@/store/api/accountApi';
 import { signOut } from '@/store/api/authApi';
 import { IconName } from '@/theme/icons';
-import { showToast } from '@/toast/showToast';
 
 export function AccountActions({ isOffline }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [sendDeleteRequest, { error, isLoading: isDeleting }] = useDeleteAccountMutation();
+  const [deleteAccount, { error, isLoading: isDeleting }] = useDeleteAccountMutation();
 
   async function confirmSignOut() {
     const isConfirmed = await requestConfirmation({
@@ -31,14 +30,6 @@ export function AccountActions({ isOffline }) {
     }
   }
 
-  async function deleteAccount() {
-    const result = await sendDeleteRequest();
-
-    if (!result.error) {
-      showToast(t('account:settings.accountDeleted'));
-    }
-  }
-
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
       title: t('account:settings.deleteTitle'),
@@ -48,7 +39,7 @@ export function AccountActions({ isOffline }) {
     });
 
     if (isConfirmed) {
-      await deleteAccount();
+      deleteAccount();
     }
   }
 
@@ -57,7 +48,7 @@ export function AccountActions({ isOffline }) {
       {error && (
         <Notice message={t('account:settings.deleteFailed', { reason: getApiErrorMessage(t, error) })} variant="danger">
           {isRetryableError(error) && (
-            <Button isCompact title={t('common:retry')} variant="surface" onPress={deleteAccount} />
+            <Button isCompact title={t('common:retry')} variant="surface" onPress={() => deleteAccount()} />
           )}
         </Notice>
       )}

@@ -1,4 +1,4 @@
-import { profileReceived, signedOut } from '@/store/accountSlice';
+import { accountDeleted, profileReceived } from '@/store/accountSlice';
 import { api, dispatchOnSuccess } from '@/store/api/api';
 
 export const accountApi = api.injectEndpoints({
@@ -14,7 +14,7 @@ export const accountApi = api.injectEndpoints({
     }),
     deleteAccount: build.mutation({
       query: () => ({ method: 'DELETE', url: '/account' }),
-      onQueryStarted: dispatchOnSuccess(signedOut),
+      onQueryStarted: dispatchOnSuccess(accountDeleted),
     }),
   }),
 });
