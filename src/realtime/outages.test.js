@@ -215,3 +215,30 @@ it("stops reporting a pause as unconfirmed after the viewer's deadline", async (
 
   expect(therapist.getSnapshot().unconfirmedCommand).toBeNull();
 });
+
+describe('takeover during a run', () => {
+  it("warns from 2 s until the viewer's deadline while the client's connection is stalled", async () => {
+    const { openPanel, relay, viewer } = await createPlayingSession();
+
+    relay.sockets.client.setIsStalled(true);
+
+    const secondTherapist = openPanel();
+
+    jest.advanceTimersByTime(2100);
+    expect(viewer.getSnapshot().phase).toBe('playing');
+    expect(secondTherapist.getSnapshot().unconfirmedCommand).toBe('pause');
+
+    jest.advanceTimersByTime(13000);
+    expect(viewer.getSnapshot().phase).toBe('paused');
+    expect(secondTherapist.getSnapshot().unconfirmedCommand).toBeNull();
+  });
+
+  it('does not warn once the viewer has acknowledged it', async () => {
+    const { openPanel } = await createPlayingSession();
+    const secondTherapist = openPanel();
+
+    jest.advanceTimersByTime(2100);
+
+    expect(secondTherapist.getSnapshot().unconfirmedCommand).toBeNull();
+  });
+});

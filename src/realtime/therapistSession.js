@@ -24,6 +24,8 @@ export function createTherapistSession({ config, sessionId, accessToken }) {
   let lockoutEndsAtMs = -Infinity;
   let isClientSocketOpen = false;
   let hasTakenControl = false;
+  // Set by the first presence: its time if a client was already connected, otherwise -Infinity.
+  let takeoverAtMs = null;
   let isInBackground = false;
 
   const connection = createConnection({
@@ -40,6 +42,17 @@ export function createTherapistSession({ config, sessionId, accessToken }) {
     return ['connected', 'unstable'].includes(monitor.getClientStatus());
   }
 
+  function getUnconfirmedCommand({ unconfirmedCommand }) {
+    const takeoverAgeMs = performance.now() - (takeoverAtMs ?? -Infinity);
+    const isTakeoverOverdue =
+      timeouts.confirmationTimeoutMs <= takeoverAgeMs && takeoverAgeMs < timeouts.heartbeatTimeoutMs;
+    // The previous controller's run plays until the viewer receives a message of this device, or until its deadline.
+    const command = isTakeoverOverdue && monitor.getClientStatus() === 'waiting' ? 'pause' : unconfirmedCommand;
+
+    // A viewer pauses by itself when its socket closes.
+    return command === 'pause' && !isClientSocketOpen ? null : command;
+  }
+
   function createSnapshot() {
     const runStatus = therapistRun.getStatus();
     const isViewerInBackground = isClientReachable() && latestReport.isInBackground;
@@ -49,9 +62,7 @@ export function createTherapistSession({ config, sessionId, accessToken }) {
 
     return {
       ...runStatus,
-      // A viewer pauses by itself when its socket closes.
-      unconfirmedCommand:
-        runStatus.unconfirmedCommand === 'pause' && !isClientSocketOpen ? null : runStatus.unconfirmedCommand,
+      unconfirmedCommand: getUnconfirmedCommand(runStatus),
       settings,
       canStart: canCommand && !runStatus.isRunInProgress && !startLock.isLocked(),
       canResume: canCommand && runStatus.pauseReason !== null,
@@ -134,6 +145,7 @@ export function createTherapistSession({ config, sessionId, accessToken }) {
 
   function handlePresence({ clientConnected, clientLeaseId, lockoutRemainingMs }) {
     isClientSocketOpen = clientConnected;
+    takeoverAtMs ??= clientConnected ? performance.now() : -Infinity;
     lockoutEndsAtMs = performance.now() + lockoutRemainingMs;
 
     if (monitor.recordClientLease(clientLeaseId)) {
