@@ -153,6 +153,24 @@ describe('a join link', () => {
     expect(screen.getByLabelText('Username')).toBeOnTheScreen();
   });
 
+  it('with a truncated code reports that it is incomplete', async () => {
+    await renderApp({ isSignedIn: false });
+
+    await openLink('https://evenside.test/join#K7MX');
+
+    expect(screen.getByText(/link is incomplete/)).toBeOnTheScreen();
+  });
+
+  it('restores its code when it is opened a second time', async () => {
+    await renderApp({ isSignedIn: false });
+    await openLink(JOIN_LINKS[0]);
+    await pressButton(/username and password/);
+
+    await openLink(JOIN_LINKS[0]);
+
+    expect(screen.getByText(/K7MX\s?Q4TD/)).toBeOnTheScreen();
+  });
+
   it('is ignored with a message during a session', async () => {
     await renderApp();
     await pressButton(/^In person/);

@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 import { cancelConfirmation } from '@/confirm/requestConfirmation';
 import { ROUTES } from '@/navigation/routes';
 import { showToast } from '@/toast/showToast';
-import { parseJoinCode } from '@/utils/joinLink';
+import { parseJoinLink } from '@/utils/joinLink';
 
 // Also matches a link whose code a messenger cut off. Join then asks for the username and password.
 const JOIN_PATH_PATTERN = /\/join\/?([?#%]|$)/i;
@@ -24,7 +24,7 @@ export function useJoinLinks({ navigation, isTherapistSessionOpen }) {
     } else {
       // The dialog belongs to the screen that Join covers.
       cancelConfirmation();
-      navigation.navigate(ROUTES.CLIENT, { joinCode: parseJoinCode(url) });
+      navigation.navigate(ROUTES.CLIENT, parseJoinLink(url));
     }
   });
 

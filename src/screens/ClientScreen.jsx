@@ -28,7 +28,7 @@ export function ClientScreen({ navigation, route }) {
 
   return (
     <ClientFlow
-      joinCode={route.params?.joinCode}
+      link={route.params}
       sendJoinRequest={(joinRequest) => joinSession(joinRequest).unwrap()}
       onExit={leaveScreen}
       onJoined={() => dispatch(clientDeviceChanged(true))}

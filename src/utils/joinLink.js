@@ -26,3 +26,10 @@ export function parseJoinCode(text) {
 
   return match && normalizeCredential(match[1]);
 }
+
+/** Describes an opened join link. It is incomplete if its fragment is not a whole code. */
+export function parseJoinLink(url) {
+  const joinCode = parseJoinCode(url);
+
+  return { joinCode, isIncomplete: joinCode === null && /#./.test(url) };
+}

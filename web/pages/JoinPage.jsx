@@ -1,9 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import { ClientFlow } from '@/components/client/ClientFlow';
 import { useAdapters } from '@/services/AdaptersContext';
-import { parseJoinCode } from '@/utils/joinLink';
+import { parseJoinLink } from '@/utils/joinLink';
 
 import { SiteFooter } from '../components/SiteFooter';
 import { ViewerActions } from '../components/ViewerActions';
@@ -23,14 +23,13 @@ function subscribeToFragment(listener) {
 export function JoinPage() {
   const { config } = useAdapters();
   const fragment = useSyncExternalStore(subscribeToFragment, () => window.location.hash);
-  const joinCode = parseJoinCode(PATHS.join + fragment);
+  const link = useMemo(() => parseJoinLink(PATHS.join + fragment), [fragment]);
 
   return (
     <ClientFlow
       ViewerActions={ViewerActions}
-      isLinkIncomplete={Boolean(fragment) && !joinCode}
-      joinCode={joinCode}
       joinFooter={<SiteFooter paths={[PATHS.privacy, PATHS.terms]} />}
+      link={link}
       sendJoinRequest={(body) => sendJoinRequest(config.apiUrl, body)}
       onLanguageChange={changeSiteLanguage}
     />

@@ -8,39 +8,29 @@ import { JoinScreen } from '@/screens/JoinScreen';
  * Join, Look settings and Viewer. It needs neither the store nor a navigator, so the site mounts it too.
  *
  * @param {object} props
- * @param {string} [props.joinCode] The code of the link that opened the flow. It never joins by itself.
- * @param {boolean} [props.isLinkIncomplete] The flow was opened by a link whose code is cut off.
+ * @param {object} [props.link] From `parseJoinLink`, a new object each time a link is opened. It never joins by itself.
  * @param {(body: object) => Promise<object>} props.sendJoinRequest `POST /sessions/join`. Rejects with an `ApiError`.
  * @param {import('react').ReactNode} [props.joinFooter]
  * @param {Function} [props.ViewerActions] A component for the Viewer's top bar. It receives `session` and `canPause`.
  * @param {() => void} [props.onExit] Adds a Back button to Join.
  */
-export function ClientFlow({
-  joinCode: linkJoinCode,
-  sendJoinRequest,
-  isLinkIncomplete,
-  joinFooter,
-  ViewerActions,
-  onExit,
-  onJoined,
-  onLanguageChange,
-}) {
+export function ClientFlow({ link, sendJoinRequest, joinFooter, ViewerActions, onExit, onJoined, onLanguageChange }) {
   const { viewer, isJoining, error, setError, join, close } = useViewerConnection({ sendJoinRequest, onJoined });
-  const [joinCode, setJoinCode] = useState(linkJoinCode);
+  const [joinCode, setJoinCode] = useState(link?.joinCode);
 
   // A link that arrives during a session must not interrupt it.
-  const openLink = useEffectEvent((newJoinCode) => {
-    setJoinCode(newJoinCode);
+  const openLink = useEffectEvent((openedLink) => {
+    setJoinCode(openedLink?.joinCode);
 
     if (!viewer || getViewerState(viewer.session.getSnapshot()).isDisconnected) {
       close();
-      setError(isLinkIncomplete ? { errorCode: 'incomplete_link' } : null);
+      setError(openedLink?.isIncomplete ? { errorCode: 'incomplete_link' } : null);
     }
   });
 
   useEffect(() => {
-    openLink(linkJoinCode);
-  }, [isLinkIncomplete, linkJoinCode]);
+    openLink(link);
+  }, [link]);
 
   function leaveSession() {
     viewer.session.leave();
