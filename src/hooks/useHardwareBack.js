@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Calls `onBack` instead of navigating when Android's back button or gesture is used. */
-export function useHardwareBack(onBack) {
+export function useHardwareBack(onBack, { isEnabled = true } = {}) {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || !isEnabled) {
       return undefined;
     }
 
@@ -17,5 +17,5 @@ export function useHardwareBack(onBack) {
     });
 
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import deployment from '../../deployment.json';
 import { advanceTime, emitDeviceEvent, pressButton, recordBeeps } from './deviceActions';
@@ -36,3 +37,19 @@ it('ignores a link during a run', async () => {
   expect(screen.getByText(/^Join link not opened/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Stop' })).toBeEnabled();
 });
+
+if (Platform.OS === 'android') {
+  it('returns from Join to the sign-in code step on the back button', async () => {
+    await launchApp({ isSignedIn: false, responses: { 'POST /auth/code': { status: 204 } } });
+    await fireEventAsync.changeText(screen.getByLabelText('E-mail'), 'therapist@example.com');
+    await pressButton('Send me a code');
+    await advanceTime(500);
+    await emitDeviceEvent('url', { url: 'evenside://join#K7MXQ4TD' });
+
+    await emitDeviceEvent('hardwareBackPress');
+    await advanceTime(1000);
+
+    expect(screen.getByLabelText('Sign-in code')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Join' })).toBeNull();
+  });
+}

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,11 +25,12 @@ export function CodeForm({ email, onChangeEmail }) {
     defaultValues: { code: '' },
     resolver: zodResolver(signInCodeSchema),
   });
+  const isFocused = useIsFocused();
   const isSigningIn = isLoading || isSuccess;
   const instructions = t('account:welcome.codeSent', { email });
 
   useAnnouncement(instructions);
-  useHardwareBack(onChangeEmail);
+  useHardwareBack(onChangeEmail, { isEnabled: isFocused });
 
   const submitForm = handleSubmit(async ({ code }) => {
     if (isSigningIn) {
