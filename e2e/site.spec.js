@@ -170,6 +170,14 @@ test('each path has its own page title and no axe violation', async ({ openSite 
   }
 });
 
+test("the language parameter takes precedence over the browser's language", async ({ openSite }) => {
+  const page = await openSite();
+
+  await page.goto('/privacy?language=de');
+
+  await expect(page).toHaveTitle(/^Datenschutz/);
+});
+
 test('the build contains no therapist screen, development code or icon font', async ({ request }) => {
   const paths = new Set(['index.html', 'join.html']);
   let code = '';

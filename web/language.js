@@ -17,6 +17,10 @@ function loadNamespace(language, namespace) {
   return NAMESPACE_LOADERS[`../src/i18n/locales/${language}/${namespace}.json`]();
 }
 
+function getQueryLanguage() {
+  return getLanguage(new URLSearchParams(window.location.search).get('language'))?.code;
+}
+
 function getStoredLanguage() {
   try {
     return getLanguage(localStorage.getItem(STORAGE_KEY))?.code;
@@ -35,7 +39,7 @@ function storeLanguage(language) {
 
 export function initSiteLanguage(pageNamespaces) {
   return initLazyI18n({
-    language: getStoredLanguage() ?? detectLanguage(),
+    language: getQueryLanguage() ?? getStoredLanguage() ?? detectLanguage(),
     namespaces: [...BASE_NAMESPACES, ...pageNamespaces],
     loadNamespace,
   });

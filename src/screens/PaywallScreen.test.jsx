@@ -93,8 +93,8 @@ describe('offers', () => {
   });
 
   it.each([
-    ['Terms', '/terms'],
-    ['Privacy', '/privacy'],
+    ['Terms', '/terms?language=en'],
+    ['Privacy', '/privacy?language=en'],
   ])('links %s to %s on the site', async (name, path) => {
     const { adapters } = await renderPaywall();
 

@@ -41,15 +41,15 @@ it('changes the language and tells the server', async () => {
 });
 
 it.each([
-  ['Privacy policy', 'https://evenside.test/privacy'],
-  ['Terms of use', 'https://evenside.test/terms'],
+  ['Privacy policy', 'https://evenside.test/privacy?language=en'],
+  ['Terms of use', 'https://evenside.test/terms?language=en'],
 ])('opens %s on the site', async (name, expectedUrl) => {
   Linking.openURL.mockResolvedValue();
   await renderSettings();
 
   await pressButton(name);
 
-  expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringContaining(expectedUrl));
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
 });
 
 it('disables only what needs the server while offline', async () => {
