@@ -1,15 +1,11 @@
-import { relaunchWithPresets } from './screenshots/support/storedPresets';
 import { expectNoAxeViolations } from './support/accessibility';
 import { signIn } from './support/account';
-import { getBeeps, waitForBeeps } from './support/audioRecorder';
+import { getBeeps, getOnsetIntervalsMs, waitForBeeps } from './support/audioRecorder';
 import { expect, test } from './support/fixtures';
 import { callAdapter } from './support/previewFakes';
 import { openInPersonSession } from './support/sessionScreen';
+import { relaunchWithPresets } from './support/storedPresets';
 import { tapButtons } from './support/taps';
-
-function getOnsetIntervalsMs(beeps) {
-  return beeps.slice(1).map((beep, index) => Math.round(beep.onsetMs - beeps[index].onsetMs));
-}
 
 /** Waits for two changes of the session time, which takes at least one second. */
 async function waitForFullSecond({ sessionTime }) {

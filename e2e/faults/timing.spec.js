@@ -1,4 +1,4 @@
-import { getBeeps } from '../support/audioRecorder';
+import { getBeeps, getOnsetIntervalsMs } from '../support/audioRecorder';
 import { expectSilenceAfterRoundTrips, getAudioTimeMs } from './support/audioAssertions';
 import { expect, test } from './support/fixtures';
 import { getSocketMessages } from './support/socketRecorder';
@@ -7,10 +7,6 @@ import { connectDevices, startSet } from './support/steps';
 const DELAYS_MS = [300, 150, 450, 225, 375, 450, 150];
 const SPEED_CHANGE_INTERVAL_MS = 1300;
 const SET_SIDES = Array.from({ length: 24 }, () => ['left', 'right']).flat();
-
-function getOnsetIntervalsMs(beeps) {
-  return beeps.slice(1).map((beep, index) => Math.round(beep.onsetMs - beeps[index].onsetMs));
-}
 
 /** Alternates between speeds 15 and 14. It runs in the page, so that a slow test runner cannot miss a set. */
 function alternateSpeed(therapist) {

@@ -1,5 +1,5 @@
+import { relaunchWithPresets } from '../support/storedPresets';
 import { expect, test } from './support/fixtures';
-import { relaunchWithPresets } from './support/storedPresets';
 import { getButtonByText, waitForText } from './support/therapistSteps';
 
 test('Presets: list', async ({ openApp, signIn, captureState, t }) => {

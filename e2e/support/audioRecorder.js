@@ -77,6 +77,10 @@ export function getBeeps(page) {
   return page.evaluate(() => window.recordedBeeps);
 }
 
+export function getOnsetIntervalsMs(beeps) {
+  return beeps.slice(1).map((beep, index) => Math.round(beep.onsetMs - beeps[index].onsetMs));
+}
+
 /** Waits until the page has played at least `beepCount` beeps, and returns all of them. */
 export async function waitForBeeps(page, beepCount, { timeout } = {}) {
   await expect
