@@ -3,6 +3,6 @@ import { createStoreBilling } from '@/services/native/storeBilling';
 
 import deployment from './deployment.json';
 
-const { apiUrl, siteUrl, supportEmail } = deployment;
+const { apiUrl, siteUrl } = deployment;
 
-registerApp({ config: { apiUrl, siteUrl, supportEmail }, billing: createStoreBilling() });
+registerApp({ config: { apiUrl, siteUrl }, billing: createStoreBilling() });

@@ -42,7 +42,7 @@ export default defineConfig(({ command, mode }) =>
     root: resolvePath('.'),
     plugins: [emitAssociationFiles(), injectContentSecurityPolicy()],
     define: {
-      'import.meta.env.SITE_CONFIG': { apiUrl: API_URL, siteUrl: SITE_URL, supportEmail: deployment.supportEmail },
+      'import.meta.env.SITE_CONFIG': { apiUrl: API_URL, siteUrl: SITE_URL },
     },
     build: {
       outDir: '../dist/site',
