@@ -11,6 +11,8 @@ const hermesParser = require('hermes-eslint');
 
 const TEST_FILES = ['**/*.test.{js,jsx}', 'test/**'];
 const PRODUCTION_FILES = ['index.js', '{src,web,modules}/**/*.{js,jsx}'];
+const SIBLING_IMPORTS = { regex: '^\\./', message: 'Import modules in src/ through the @/ alias.' };
+const REACT_IMPORTS = { group: ['react', 'react-*', '@react-*/*', '@rneui/*'] };
 
 module.exports = defineConfig([
   { ignores: ['android/', 'ios/', 'server/', 'dist/', '**/test-results/', '**/*.d.ts'] },
@@ -90,9 +92,10 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['src/**/*.{js,jsx}'], rules: { 'no-restricted-imports': ['error', { patterns: [SIBLING_IMPORTS] }] } },
   {
     files: ['src/{stimulation,realtime}/**/*.js'],
-    rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', '@react-*/*', '@rneui/*'] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: [SIBLING_IMPORTS, REACT_IMPORTS] }] },
   },
   {
     // React Native's codegen reads a TurboModule's interface from Flow syntax.

@@ -20,7 +20,7 @@ for (const language of readdirSync(LOCALES_DIRECTORY)) {
   for (const namespace of namespaces) {
     const identifier = language.replace('-', '') + namespace[0].toUpperCase() + namespace.slice(1);
 
-    importLines.push(`import ${identifier} from './locales/${language}/${namespace}.json';`);
+    importLines.push(`import ${identifier} from '@/i18n/locales/${language}/${namespace}.json';`);
     resourceLines.push(`${namespace}: ${identifier},`);
   }
 

@@ -1,11 +1,10 @@
 import { makeStyles } from '@rneui/themed';
 
+import { Icon } from '@/components/Icon';
+import { Spinner } from '@/components/Spinner';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { CONTROL_HEIGHT, Radius, Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
-
-import { Icon } from './Icon';
-import { Spinner } from './Spinner';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 const TITLE_COLORS = { clear: 'primary', danger: 'onPrimary', outline: 'primary', solid: 'onPrimary', surface: 'text' };
 

@@ -1,9 +1,8 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
+import { Touchable } from '@/components/Touchable';
 import { Radius, Spacing } from '@/theme/layout';
-
-import { Touchable } from './Touchable';
 
 /** With `onPress` the whole card is a button. */
 export function Card({ style, ...props }) {

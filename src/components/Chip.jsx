@@ -1,13 +1,12 @@
 import { useTheme } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { STATUS_COLORS } from '@/theme/colors';
 import { IconName } from '@/theme/icons';
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
-
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 const SINGLE_LINE_PROPS = { maxFontSizeMultiplier: 1.2, numberOfLines: 1 };
 

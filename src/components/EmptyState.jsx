@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { IconCircle } from '@/components/IconCircle';
+import { Text } from '@/components/Text';
 import { FORM_MAX_WIDTH, Spacing } from '@/theme/layout';
-
-import { IconCircle } from './IconCircle';
-import { Text } from './Text';
 
 /** Fills its parent. `children` are the actions that lead out of the state. */
 export function EmptyState({ icon, title, message, children }) {

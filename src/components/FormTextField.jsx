@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from './TextField';
+import { TextField } from '@/components/TextField';
 
 /** Binds a TextField to react-hook-form. Schema messages are translation keys, interpolated with `errorValues`. */
 export function FormTextField({ control, name, errorValues, ...props }) {

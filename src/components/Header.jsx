@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
 import { IconName } from '@/theme/icons';
 import { CONTROL_HEIGHT, Radius, Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
-
-import { IconButton } from './IconButton';
-import { Text } from './Text';
 
 /** The solid top bar. `action` is an element at its end edge, and `children` extend it into a hero. */
 export function Header({ title, action, style, children, onBack }) {

@@ -2,11 +2,10 @@ import { makeStyles } from '@rneui/themed';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Header } from '@/components/Header';
+import { Screen } from '@/components/Screen';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { Radius, Spacing } from '@/theme/layout';
-
-import { Header } from './Header';
-import { Screen } from './Screen';
 
 const TABLET_HERO_HEIGHT_RATIO = 0.38;
 

@@ -2,10 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Dimensions } from 'react-native';
 
+import { HeroScreen } from '@/components/HeroScreen';
+import { Logo } from '@/components/Logo';
+import { TextField } from '@/components/TextField';
+
 import { renderWithProviders } from '../../test/renderWithProviders';
-import { HeroScreen } from './HeroScreen';
-import { Logo } from './Logo';
-import { TextField } from './TextField';
 
 function EmailField() {
   const [email, setEmail] = useState('');

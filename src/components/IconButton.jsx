@@ -1,9 +1,8 @@
 import { makeStyles } from '@rneui/themed';
 
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
 import { Radius, TOUCH_TARGET_SIZE } from '@/theme/layout';
-
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 
 export function IconButton({ icon, label, color = 'primary', size, isTinted, isDirectional, style, ...props }) {
   const styles = useStyles();

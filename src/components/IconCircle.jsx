@@ -1,9 +1,8 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/Icon';
 import { Radius } from '@/theme/layout';
-
-import { Icon } from './Icon';
 
 /** A tinted circle around `icon`, or around `children` such as initials. */
 export function IconCircle({ icon, size = 44, children }) {

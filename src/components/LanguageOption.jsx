@@ -1,11 +1,10 @@
 import { makeStyles } from '@rneui/themed';
 
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
 import { IconName } from '@/theme/icons';
 import { CONTROL_HEIGHT, Radius, Spacing } from '@/theme/layout';
-
-import { Card } from './Card';
-import { Icon } from './Icon';
-import { Text } from './Text';
 
 export function LanguageOption({ language, isSelected, onPress }) {
   const styles = useStyles();

@@ -2,15 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Chip } from '@/components/Chip';
+import { Grid } from '@/components/Grid';
+import { LanguageOption } from '@/components/LanguageOption';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/Sheet';
 import { getLanguage, LANGUAGES } from '@/i18n/languages';
 import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
-
-import { Chip } from './Chip';
-import { Grid } from './Grid';
-import { LanguageOption } from './LanguageOption';
-import { ListRow } from './ListRow';
-import { Sheet } from './Sheet';
 
 // Two columns, which show every language without scrolling on most phones.
 const OPTION_MIN_WIDTH = 150;

@@ -2,9 +2,8 @@ import { makeStyles } from '@rneui/themed';
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 
+import { Card } from '@/components/Card';
 import { Spacing } from '@/theme/layout';
-
-import { Card } from './Card';
 
 /** A card of `ListRow` children, with a divider between each two. */
 export function ListCard({ children }) {

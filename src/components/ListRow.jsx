@@ -1,13 +1,12 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { IconName } from '@/theme/icons';
 import { Radius, Spacing } from '@/theme/layout';
-
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 /** A row of a ListCard. `leading` and `trailing` elements replace the icon and a pressable row's chevron. */
 export function ListRow({ icon, leading, title, subtitle, trailing, isDestructive, style, ...props }) {

@@ -1,14 +1,13 @@
 import { useTheme } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { STATUS_COLORS } from '@/theme/colors';
 import { IconName } from '@/theme/icons';
 import { Radius, Spacing } from '@/theme/layout';
-
-import { Icon } from './Icon';
-import { Text } from './Text';
 
 const DEFAULT_ICONS = {
   danger: IconName.alertCircleOutline,

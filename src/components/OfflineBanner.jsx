@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/Notice';
 import { IconName } from '@/theme/icons';
-
-import { Notice } from './Notice';
 
 /** `message` can say what still works on the screen that shows it. */
 export function OfflineBanner({ message, style }) {

@@ -1,11 +1,10 @@
 import { makeStyles } from '@rneui/themed';
 import { useWindowDimensions, View } from 'react-native';
 
+import { SlidingView } from '@/components/SlidingView';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { Radius, Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
-
-import { SlidingView } from './SlidingView';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 const INLINE_TRACK_MIN_WIDTH = 220;
 

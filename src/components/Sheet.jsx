@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButton } from '@/components/IconButton';
+import { Overlay } from '@/components/Overlay';
+import { Text } from '@/components/Text';
 import { IconName } from '@/theme/icons';
 import { FORM_MAX_WIDTH, Radius, Spacing } from '@/theme/layout';
-
-import { IconButton } from './IconButton';
-import { Overlay } from './Overlay';
-import { Text } from './Text';
 
 /** A modal bottom sheet. Pass `isScrollable={false}` when `children` contain their own list. */
 export function Sheet({ title, isVisible, isScrollable = true, children, onClose }) {

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/IconButton';
 import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
-
-import { IconButton } from './IconButton';
 
 /** − and + buttons on either side of `children`. `label` names the value for screen readers. */
 export function Stepper({ label, min, max, value, children, onChange }) {

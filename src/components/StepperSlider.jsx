@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Slider } from '@/components/Slider';
+import { Stepper } from '@/components/Stepper';
+import { Text } from '@/components/Text';
 import { Spacing } from '@/theme/layout';
-
-import { Slider } from './Slider';
-import { Stepper } from './Stepper';
-import { Text } from './Text';
 
 export function StepperSlider({ label, hint, min, max, value, onChange }) {
   const controlProps = { label, max, min, value, onChange };

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { StepperSlider } from '@/components/StepperSlider';
+
 import { renderWithProviders } from '../../test/renderWithProviders';
-import { StepperSlider } from './StepperSlider';
 
 async function renderSlider(value) {
   const onChange = jest.fn();

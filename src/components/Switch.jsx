@@ -1,10 +1,9 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
+import { SlidingView } from '@/components/SlidingView';
+import { Touchable } from '@/components/Touchable';
 import { Radius, TOUCH_TARGET_SIZE } from '@/theme/layout';
-
-import { SlidingView } from './SlidingView';
-import { Touchable } from './Touchable';
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;

@@ -2,14 +2,13 @@ import { makeStyles, useTheme } from '@rneui/themed';
 import { useId, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { DirectionView } from '@/i18n/DirectionView';
 import { useLanguage } from '@/i18n/useLanguage';
 import { CONTROL_HEIGHT, Radius, Spacing } from '@/theme/layout';
 import { getFontStyle, getMaxFontScale } from '@/theme/typography';
-
-import { Icon } from './Icon';
-import { Text } from './Text';
 
 /** `icon` leads the text and `action` (an IconButton) trails it. Other props, `ref` included, go to the TextInput. */
 export function TextField({

@@ -5,10 +5,9 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Overlay } from '@/components/Overlay';
+import { DialogText } from '@/confirm/DialogText';
+import { acceptConfirmation, cancelConfirmation, confirmationStore } from '@/confirm/requestConfirmation';
 import { FORM_MAX_WIDTH, Radius, Spacing } from '@/theme/layout';
-
-import { DialogText } from './DialogText';
-import { acceptConfirmation, cancelConfirmation, confirmationStore } from './requestConfirmation';
 
 export function ConfirmDialogHost() {
   const { t } = useTranslation();

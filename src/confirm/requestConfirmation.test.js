@@ -1,4 +1,4 @@
-import { acceptConfirmation, requestConfirmation } from './requestConfirmation';
+import { acceptConfirmation, requestConfirmation } from '@/confirm/requestConfirmation';
 
 it('declines a request that a newer one replaces', async () => {
   const requests = ['First', 'Second'].map((title) => requestConfirmation({ title, confirmLabel: 'OK' }));

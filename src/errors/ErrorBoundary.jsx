@@ -1,6 +1,6 @@
 import { Component } from 'react';
 
-import { ErrorScreen } from './ErrorScreen';
+import { ErrorScreen } from '@/errors/ErrorScreen';
 
 /** A render error unmounts `children`, whose effect cleanups dispose of any session and so stop its sound. */
 export class ErrorBoundary extends Component {

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/Button';
+import { ErrorBoundary } from '@/errors/ErrorBoundary';
 
 import { pressButton } from '../../test/interactions';
 import { renderWithProviders } from '../../test/renderWithProviders';
-import { ErrorBoundary } from './ErrorBoundary';
 
 function FailingComponent({ onUnmount }) {
   const [shouldThrow, setShouldThrow] = useState(false);

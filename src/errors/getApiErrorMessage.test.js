@@ -1,8 +1,7 @@
 import i18next from 'i18next';
 
+import { getApiErrorMessage } from '@/errors/getApiErrorMessage';
 import { initAppI18n } from '@/i18n/initAppI18n';
-
-import { getApiErrorMessage } from './getApiErrorMessage';
 
 beforeAll(initAppI18n);
 

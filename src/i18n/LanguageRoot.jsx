@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { DirectionView } from './DirectionView';
-import { useLanguage } from './useLanguage';
+import { DirectionView } from '@/i18n/DirectionView';
+import { useLanguage } from '@/i18n/useLanguage';
 
 /** Applies the current language's layout direction. Unlike I18nManager, this needs no restart. */
 export function LanguageRoot({ children }) {

@@ -1,6 +1,6 @@
 import { getLocales } from 'react-native-localize';
 
-import { DEFAULT_LANGUAGE, getLanguage } from './languages';
+import { DEFAULT_LANGUAGE, getLanguage } from '@/i18n/languages';
 
 const TRADITIONAL_CHINESE_PATTERN = /^zh-(Hant|TW|HK|MO)\b/i;
 

@@ -1,6 +1,6 @@
 import { getLocales } from 'react-native-localize';
 
-import { detectLanguage } from './detectLanguage';
+import { detectLanguage } from '@/i18n/detectLanguage';
 
 it.each([
   [['tr-TR'], 'tr'],

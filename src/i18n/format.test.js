@@ -1,4 +1,4 @@
-import { formatDate, formatDuration } from './format';
+import { formatDate, formatDuration } from '@/i18n/format';
 
 it.each([
   [-1, '0:00'],

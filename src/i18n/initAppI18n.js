@@ -1,10 +1,10 @@
 // Hermes lacks Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
 
-import { APP_RESOURCES } from './appResources';
-import { detectLanguage } from './detectLanguage';
-import { initI18n } from './initI18n';
-import { DEFAULT_LANGUAGE } from './languages';
+import { APP_RESOURCES } from '@/i18n/appResources';
+import { detectLanguage } from '@/i18n/detectLanguage';
+import { initI18n } from '@/i18n/initI18n';
+import { DEFAULT_LANGUAGE } from '@/i18n/languages';
 
 /** Completes synchronously: every language is bundled, so that the app works offline. */
 export function initAppI18n() {

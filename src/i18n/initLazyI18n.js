@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 
-import { initI18n } from './initI18n';
+import { initI18n } from '@/i18n/initI18n';
 
 /**
  * Loads only `namespaces` of the current language, with no fallback language.

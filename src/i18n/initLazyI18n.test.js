@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 
-import { initLazyI18n } from './initLazyI18n';
+import { initLazyI18n } from '@/i18n/initLazyI18n';
 
 it('loads only the requested namespaces of one language', async () => {
   const loadNamespace = jest.fn().mockResolvedValue({ back: '返回' });

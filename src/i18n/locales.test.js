@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { APP_RESOURCES } from './appResources';
-import { LANGUAGES } from './languages';
+import { APP_RESOURCES } from '@/i18n/appResources';
+import { LANGUAGES } from '@/i18n/languages';
 
 const LOCALES_DIRECTORY = path.join(__dirname, 'locales');
 const SOURCE_DIRECTORIES = [path.join(__dirname, '..'), path.join(__dirname, '../../web')];

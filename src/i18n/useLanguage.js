@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getLanguage } from './languages';
+import { getLanguage } from '@/i18n/languages';
 
 /** @returns {{code: string, name: string, direction: 'ltr' | 'rtl', usesSystemFont: boolean}} */
 export function useLanguage() {

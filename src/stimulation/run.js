@@ -58,7 +58,7 @@ function splitSegment({ segment, passIndex }, settings) {
  * @param {object} settings
  * @param {number} nowMs Time of the first beep, an integer.
  * @param {number} setCount Sets that the session has completed before this run.
- * @returns {import('./timeline').Run}
+ * @returns {import('@/stimulation/timeline').Run}
  */
 export function startRun(settings, nowMs, setCount = 0) {
   return createRun([createSegment({ startMs: nowMs, setIndex: setCount }, settings)], settings);

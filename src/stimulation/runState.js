@@ -45,7 +45,7 @@ function getSetPassLimit(run, setIndex) {
 /**
  * Derives the phase and the counters. `passCount` includes the pass in progress.
  *
- * @param {import('./timeline').Run | null} run
+ * @param {import('@/stimulation/timeline').Run | null} run
  * @param {number} nowMs
  */
 export function getRunState(run, nowMs) {

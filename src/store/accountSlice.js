@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { isEntitled } from '@/entitlement/cache';
 
-/** @typedef {import('./api/schema').components['schemas']} Schemas */
+/** @typedef {import('@/store/api/schema').components['schemas']} Schemas */
 
 const initialState = {
   /** @type {Schemas['AccountResponse'] | null} */

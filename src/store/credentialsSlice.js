@@ -14,7 +14,7 @@ export const credentialsSlice = createSlice({
   name: 'credentials',
   initialState,
   reducers: {
-    /** @param {{ payload: import('./api/schema').components['schemas']['JoinDetailsResponse'] }} action */
+    /** @param {{ payload: import('@/store/api/schema').components['schemas']['JoinDetailsResponse'] }} action */
     joinCredentialsIssued(state, action) {
       const { username, password } = action.payload;
 

@@ -1,7 +1,7 @@
 import { createTheme, ThemeProvider } from '@rneui/themed';
 import { useColorScheme } from 'react-native';
 
-import { DARK_COLORS, LIGHT_COLORS } from './colors';
+import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
 
 const LIGHT_THEME = createTheme({ lightColors: LIGHT_COLORS, mode: 'light' });
 const DARK_THEME = createTheme({ darkColors: DARK_COLORS, mode: 'dark' });

@@ -1,4 +1,4 @@
-import { DARK_COLORS, LIGHT_COLORS, STATUS_COLORS, SWATCHES, VIEWER_BACKGROUNDS } from './colors';
+import { DARK_COLORS, LIGHT_COLORS, STATUS_COLORS, SWATCHES, VIEWER_BACKGROUNDS } from '@/theme/colors';
 
 // Relative luminance and contrast ratio as WCAG 2.2 defines them.
 function getLuminance(hexColor) {

@@ -5,8 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from '@/components/Notice';
 import { FORM_MAX_WIDTH, Radius, Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
-
-import { hideToast, toastStore } from './showToast';
+import { hideToast, toastStore } from '@/toast/showToast';
 
 const SUCCESS_DURATION_MS = 2500;
 const DEFAULT_DURATION_MS = 6000;

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { showToast } from '@/toast/showToast';
+
 import { advanceTime } from '../../test/interactions';
 import { renderWithProviders } from '../../test/renderWithProviders';
-import { showToast } from './showToast';
 
 it('shows the newest toast for its whole duration', async () => {
   jest.useFakeTimers();

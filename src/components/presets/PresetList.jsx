@@ -5,14 +5,13 @@ import { useSelector } from 'react-redux';
 
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { PresetResults } from '@/components/presets/PresetResults';
+import { PresetStorageError } from '@/components/presets/PresetStorageError';
+import { usePresetSearch } from '@/components/presets/usePresetSearch';
 import { Spinner } from '@/components/Spinner';
 import { TextField } from '@/components/TextField';
 import { selectPresets, selectPresetsStatus } from '@/store/presetsSlice';
 import { IconName } from '@/theme/icons';
-
-import { PresetResults } from './PresetResults';
-import { PresetStorageError } from './PresetStorageError';
-import { usePresetSearch } from './usePresetSearch';
 
 /** The searchable list in each of its states, for the Presets screen and the picker. */
 export function PresetList({ emptyAction, unreadableAction, renderRow }) {

@@ -4,13 +4,12 @@ import { useSelector } from 'react-redux';
 
 import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
+import { PresetList } from '@/components/presets/PresetList';
+import { PresetRow } from '@/components/presets/PresetRow';
 import { Sheet } from '@/components/Sheet';
 import { DEFAULT_SETTINGS, mergeSettings } from '@/stimulation/settings';
 import { selectPreset } from '@/store/presetsSlice';
 import { IconName } from '@/theme/icons';
-
-import { PresetList } from './PresetList';
-import { PresetRow } from './PresetRow';
 
 function getLabelProps(t, preset, settings, isLabelHidden) {
   if (!preset) {

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
+import { PresetPicker } from '@/components/presets/PresetPicker';
 import { DEFAULT_SETTINGS } from '@/stimulation/settings';
 import storedPresets from '@/store/fixtures/presets-v1.json';
 
 import { pressButton } from '../../../test/interactions';
 import { renderWithProviders } from '../../../test/renderWithProviders';
-import { PresetPicker } from './PresetPicker';
 
 function PickerScreen({ navigation, route }) {
   return <PresetPicker {...route.params} onSelect={(settings) => navigation.setParams({ settings })} />;

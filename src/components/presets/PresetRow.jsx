@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { IconCircle } from '@/components/IconCircle';
 import { ListRow } from '@/components/ListRow';
+import { getPresetSummary } from '@/components/presets/presetSummary';
 import { Text } from '@/components/Text';
 import { getLabelInitials } from '@/utils/presetLabel';
-
-import { getPresetSummary } from './presetSummary';
 
 export function PresetRow({ preset, ...props }) {
   const { t } = useTranslation();

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PresetRow } from '@/components/presets/PresetRow';
+import { SwipeToDelete } from '@/components/presets/SwipeToDelete';
+import { useDeletePreset } from '@/components/presets/useDeletePreset';
 import { ROUTES } from '@/navigation/routes';
-
-import { PresetRow } from './PresetRow';
-import { SwipeToDelete } from './SwipeToDelete';
-import { useDeletePreset } from './useDeletePreset';
 
 /** A press opens the editor. A swipe or a screen reader's action offers Delete. */
 export const SwipeablePresetRow = memo(function SwipeablePresetRow({ preset }) {

@@ -14,7 +14,7 @@ const ICONS = { danger: IconName.alertCircleOutline, warning: IconName.alertOutl
 /**
  * The reserved line above Start and Stop. A long message grows upward, so the button below it stays in place.
  *
- * @param {{ message: import('./runMessage').RunMessage, action?: { title: string, onPress: () => void } }} props
+ * @param {{ message: import('@/components/session/runMessage').RunMessage, action?: { title: string, onPress: () => void } }} props
  */
 export function MessageLine({ message: { text, variant }, action }) {
   const { theme } = useTheme();

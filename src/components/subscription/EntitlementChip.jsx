@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
+import { describeStatus } from '@/components/subscription/describeEntitlement';
 import { useEntitlement } from '@/hooks/useEntitlement';
-
-import { describeStatus } from './describeEntitlement';
 
 export function EntitlementChip() {
   const { t } = useTranslation();

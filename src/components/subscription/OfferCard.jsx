@@ -4,12 +4,11 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { PLAN_TEXT_KEYS } from '@/components/subscription/planTextKeys';
 import { Text } from '@/components/Text';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
-
-import { PLAN_TEXT_KEYS } from './planTextKeys';
 
 const BORDER_WIDTH = 2;
 

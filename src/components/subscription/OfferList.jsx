@@ -5,11 +5,10 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Spinner } from '@/components/Spinner';
+import { OfferCard } from '@/components/subscription/OfferCard';
 import { Text } from '@/components/Text';
 import { IconName } from '@/theme/icons';
 import { Spacing } from '@/theme/layout';
-
-import { OfferCard } from './OfferCard';
 
 export function OfferList({ paywall }) {
   const { t } = useTranslation();

@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { PLAN_TEXT_KEYS } from '@/components/subscription/planTextKeys';
+import { PurchaseFailureNotice } from '@/components/subscription/PurchaseFailureNotice';
 import { Text } from '@/components/Text';
 import { useOpenLegalPage } from '@/hooks/useOpenLegalPage';
 import { Spacing } from '@/theme/layout';
-
-import { PLAN_TEXT_KEYS } from './planTextKeys';
-import { PurchaseFailureNotice } from './PurchaseFailureNotice';
 
 export function PaywallActions({ paywall }) {
   const { t } = useTranslation();

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/Icon';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
+import { describePeriod, describeStatus } from '@/components/subscription/describeEntitlement';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useLanguage } from '@/i18n/useLanguage';
 import { ROUTES } from '@/navigation/routes';
 import { IconName } from '@/theme/icons';
-
-import { describePeriod, describeStatus } from './describeEntitlement';
 
 const STORES = {
   appStore: { titleKey: 'paywall:actions.manageAppStore', url: 'https://apps.apple.com/account/subscriptions' },

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { SubscriptionSection } from '@/components/subscription/SubscriptionSection';
+
 import { createTrialEntitlement, DAY_MS, EXPIRED_ENTITLEMENT, NO_ENTITLEMENT } from '../../../test/entitlements';
 import { ACTIVE_ENTITLEMENT } from '../../../test/fakeApi';
 import { pressButton } from '../../../test/interactions';
 import { renderWithProviders } from '../../../test/renderWithProviders';
-import { SubscriptionSection } from './SubscriptionSection';
 
 const renderSection = (entitlement) => renderWithProviders(<SubscriptionSection />, { entitlement });
 

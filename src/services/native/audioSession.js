@@ -1,9 +1,10 @@
 import { Platform } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
 
+import { createLockScreenControls } from '@/services/native/lockScreenControls';
+
 import app from '../../../app.json';
 import { subscribeToPhoneCalls } from '../../../modules/audio-route';
-import { createLockScreenControls } from './lockScreenControls';
 
 // `playback` ignores the silent switch and uses stereo Bluetooth. A mixable session gets no lock-screen controls.
 function setIsMixable(isMixable) {

@@ -1,11 +1,12 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import Share from 'react-native-share';
 
+import { audio } from '@/services/native/audio';
+import { createAudioSession } from '@/services/native/audioSession';
+import { keepAwake } from '@/services/native/keepAwake';
+import { secureStorage } from '@/services/native/secureStorage';
+
 import { getRoute, subscribeToRoute } from '../../../modules/audio-route';
-import { audio } from './audio';
-import { createAudioSession } from './audioSession';
-import { keepAwake } from './keepAwake';
-import { secureStorage } from './secureStorage';
 
 /** The phone's adapters. `config` and `billing` differ between release and debug builds. */
 export function createNativeAdapters({ config, billing }) {

@@ -1,9 +1,9 @@
 import { AppRegistry } from 'react-native';
 
 import { App } from '@/App';
+import { createNativeAdapters } from '@/services/native/createNativeAdapters';
 
 import app from '../../../app.json';
-import { createNativeAdapters } from './createNativeAdapters';
 
 /** Registers the root component that the iOS and Android projects start. */
 export function registerApp({ config, billing }) {

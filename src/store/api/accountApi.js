@@ -8,7 +8,7 @@ export const accountApi = api.injectEndpoints({
       onQueryStarted: dispatchOnSuccess(profileReceived),
     }),
     updateAccount: build.mutation({
-      /** @param {import('./schema').components['schemas']['AccountUpdate']} data */
+      /** @param {import('@/store/api/schema').components['schemas']['AccountUpdate']} data */
       query: (data) => ({ method: 'PATCH', url: '/account', data }),
       onQueryStarted: dispatchOnSuccess(profileReceived),
     }),

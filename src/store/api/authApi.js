@@ -2,7 +2,7 @@ import { signedIn, signedOut } from '@/store/accountSlice';
 import { api, dispatchOnSuccess } from '@/store/api/api';
 import { selectAccessToken } from '@/store/credentialsSlice';
 
-/** @typedef {import('./schema').components['schemas']} Schemas */
+/** @typedef {import('@/store/api/schema').components['schemas']} Schemas */
 
 const authApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -9,7 +9,7 @@ export const entitlementApi = api.injectEndpoints({
       query: () => ({ method: 'POST', url: '/entitlement/trial' }),
     }),
     submitPurchase: build.mutation({
-      /** @param {import('./schema').components['schemas']['PurchaseRequest']} purchase */
+      /** @param {import('@/store/api/schema').components['schemas']['PurchaseRequest']} purchase */
       query: ({ billingPlatform, purchaseToken }) => ({
         method: 'POST',
         url: '/entitlement/purchases',

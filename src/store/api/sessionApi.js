@@ -21,7 +21,7 @@ async function sendPendingEnds({ dispatch, getState }, sendRequest) {
 async function fetchCurrentSession({ dispatch, getState }, sendRequest) {
   // A session can be created or ended while the request is in flight.
   const stateBeforeRequest = getState();
-  /** @type {{ data?: import('./schema').components['schemas']['OnlineSessionResponse'], error?: object }} */
+  /** @type {{ data?: import('@/store/api/schema').components['schemas']['OnlineSessionResponse'], error?: object }} */
   const { data, error } = await sendRequest({ url: '/sessions/current' });
 
   if (!error) {
