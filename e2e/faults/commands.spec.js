@@ -2,7 +2,7 @@ import { getBeeps } from '../support/audioRecorder';
 import {
   expectNewBeeps,
   expectSilenceAfterRoundTrips,
-  expectSilenceSince,
+  expectSilenceUntilAudioCloses,
   getAudioTimeMs,
 } from './support/audioAssertions';
 import { expect, test } from './support/fixtures';
@@ -54,7 +54,7 @@ test('ends the session for the client once the network returns after End', async
   therapistNetwork.restore();
 
   await expect(getHeading(client, 'Session ended by therapist.')).toBeVisible();
-  await expectSilenceSince(client, pausedAtMs);
+  await expectSilenceUntilAudioCloses(client, pausedAtMs);
   await expect(getButton(therapist, 'Return to session')).toBeHidden();
 });
 

@@ -1,4 +1,4 @@
-import { expectNewBeeps, expectSilenceSince, getAudioTimeMs } from './support/audioAssertions';
+import { expectNewBeeps, expectSilenceUntilAudioCloses, getAudioTimeMs } from './support/audioAssertions';
 import { expect, test } from './support/fixtures';
 import { getSocketMessages } from './support/socketRecorder';
 import { getHeading } from './support/steps';
@@ -31,6 +31,6 @@ test("ends for both sides when the session's lifetime runs out mid-set", async (
   await expect(therapist.getByText('This session reaches its 12-hour limit in 1 minute.')).toBeVisible();
 
   await expect(getHeading(client, 'This session has expired')).toBeVisible({ timeout: 30000 });
-  await expectSilenceSince(client, await getAudioTimeMs(client));
+  await expectSilenceUntilAudioCloses(client, await getAudioTimeMs(client));
   await expect(getHeading(therapist, 'Session expired')).toBeVisible();
 });

@@ -20,13 +20,22 @@ export async function expectNewBeeps(client) {
   expect(beeps.at(-1).side).not.toBe(beeps.at(-2).side);
 }
 
-/** Asserts that no beep has started since `audioTimeMs`, and that none is about to. */
-export async function expectSilenceSince(client, audioTimeMs) {
-  await waitForAudioClock(client, SILENCE_DURATION_MS);
-
+async function expectNoBeepSince(client, audioTimeMs) {
   const beeps = await getBeeps(client);
 
   expect(beeps.filter(({ onsetMs }) => onsetMs > audioTimeMs + AUDIO_CLOCK_TOLERANCE_MS)).toEqual([]);
+}
+
+/** Asserts that no beep has started since `audioTimeMs`, and that none is about to. */
+export async function expectSilenceSince(client, audioTimeMs) {
+  await waitForAudioClock(client, SILENCE_DURATION_MS);
+  await expectNoBeepSince(client, audioTimeMs);
+}
+
+/** Asserts that the viewer closes its AudioContext, with no beep since `audioTimeMs`. */
+export async function expectSilenceUntilAudioCloses(client, audioTimeMs) {
+  await expect.poll(() => client.evaluate(() => window.recordedAudioContext.state)).toBe('closed');
+  await expectNoBeepSince(client, audioTimeMs);
 }
 
 /** The first round trip drains both backlogs. The second follows any command that the first one caused. */
