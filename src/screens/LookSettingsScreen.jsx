@@ -50,7 +50,7 @@ const useStyles = makeStyles((theme) => ({
   openBody: { gap: Spacing.md, paddingTop: Spacing.lg },
   landscapeBody: { flexDirection: 'row' },
   preview: { flex: 1, overflow: 'hidden' },
-  previewCard: { borderColor: theme.colors.controlBorder, borderRadius: Radius.card, borderWidth: 1, minHeight: 180 },
+  previewCard: { borderColor: theme.colors.controlBorder, borderRadius: Radius.card, borderWidth: 1, minHeight: 148 },
   settings: { gap: Spacing.md },
   portraitSettings: { alignSelf: 'center', flexShrink: 1, maxWidth: FORM_MAX_WIDTH, width: '100%' },
   landscapeSettings: { maxWidth: '50%', width: 358 },

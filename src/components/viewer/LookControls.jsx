@@ -17,7 +17,8 @@ const OPTION_KEYS = {
 };
 
 const BACKGROUND_MIN_WIDTH = 172;
-const SIZE_MIN_WIDTH = 140;
+const SIZE_LETTERS_MIN_WIDTH = 140;
+const SIZE_WORDS_MIN_WIDTH = 200;
 
 export function LookControls({ look, hasSaveFailed, onChange }) {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ export function LookControls({ look, hasSaveFailed, onChange }) {
     value: look[field],
     onChange: (value) => onChange({ ...look, [field]: value }),
   }));
+  const hasSizeWords = sizeProps.options.some(({ label }) => label.length > 1);
 
   return (
     <Card style={styles.card}>
@@ -44,7 +46,7 @@ export function LookControls({ look, hasSaveFailed, onChange }) {
         <View style={[styles.field, { flexBasis: BACKGROUND_MIN_WIDTH * fontScale }]}>
           <SegmentedControl label={t('client:look.background')} {...backgroundProps} />
         </View>
-        <View style={[styles.field, { flexBasis: SIZE_MIN_WIDTH }]}>
+        <View style={[styles.field, { flexBasis: hasSizeWords ? SIZE_WORDS_MIN_WIDTH : SIZE_LETTERS_MIN_WIDTH }]}>
           <SegmentedControl label={t('client:look.size')} {...sizeProps} />
         </View>
       </View>

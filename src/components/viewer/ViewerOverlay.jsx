@@ -10,6 +10,7 @@ import { DIMMED_STYLE, OverlayFrame } from '@/components/viewer/OverlayFrame';
 import { PauseButton } from '@/components/viewer/PauseButton';
 import { ViewerMessage } from '@/components/viewer/ViewerMessage';
 import { ViewerSetupHints } from '@/components/viewer/ViewerSetupHints';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { IconName } from '@/theme/icons';
 import { FORM_MAX_WIDTH, Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
 
@@ -19,6 +20,7 @@ import { FORM_MAX_WIDTH, Spacing, TOUCH_TARGET_SIZE } from '@/theme/layout';
  */
 export function ViewerOverlay({ session, state, rejoin, isPreview, Actions, onExit, onOpenLook }) {
   const { t } = useTranslation();
+  const isLandscape = useWindowLayout() === 'landscape';
   const styles = useStyles();
   const { canPause, isDisconnected, isRunning, message } = state;
 
@@ -49,7 +51,7 @@ export function ViewerOverlay({ session, state, rejoin, isPreview, Actions, onEx
         <ScrollView contentContainerStyle={styles.content}>
           <AudioNotice audioStatus={state.audioStatus} session={session} />
           {state.isBeforeFirstRun && !message && state.audioStatus === 'ok' && (
-            <View style={styles.greeting}>
+            <View style={[styles.greeting, !isLandscape && styles.portraitGreeting]}>
               <Text isCentered color="textSecondary" maxFontSizeMultiplier={1.15}>
                 {t('client:viewer.waiting.message')}
               </Text>
@@ -76,7 +78,8 @@ const useStyles = makeStyles({
   topBar: { alignItems: 'center', flexDirection: 'row', minHeight: TOUCH_TARGET_SIZE },
   status: { flex: 1, marginStart: Spacing.sm },
   content: { alignSelf: 'center', flexGrow: 1, maxWidth: FORM_MAX_WIDTH, width: '100%' },
-  greeting: { flexGrow: 0.7, justifyContent: 'center', paddingHorizontal: '15%' },
+  greeting: { flexGrow: 0.7, justifyContent: 'center' },
+  portraitGreeting: { paddingHorizontal: '15%' },
   center: { flexGrow: 1 },
   pause: { alignItems: 'center' },
 });
