@@ -18,6 +18,19 @@
   }
 }
 
+/* A browser's own arrow ignores the padding and touches the border. */
+[role='dialog'] select {
+  appearance: none;
+  background-image: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24'%3E%3Cpath fill='%237c8c91' d='m7 10 5 5 5-5z'/%3E%3C/svg%3E");
+  background-position: right 8px center;
+  background-repeat: no-repeat;
+  background-size: 28px;
+}
+
+[role='dialog'] select:dir(rtl) {
+  background-position: left 8px center;
+}
+
 ::selection {
   background: #7fd1cb66;
 }
