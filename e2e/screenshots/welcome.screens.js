@@ -11,7 +11,7 @@ test('Welcome: e-mail step', async ({ openApp, captureState, t }) => {
   await expect(emailField).toBeVisible();
   await captureState(page, 'welcome-email');
 
-  await emailField.fill('anna@example');
+  await emailField.fill('therapist@example');
   await sendButton.click();
   await waitForText(page, t('account:welcome.emailInvalid'));
   await captureState(page, 'welcome-invalid-email');

@@ -28,7 +28,7 @@ it.each([
 it.each([
   ['Maple', 'MA'],
   ['j', 'J'],
-  ['Anna Maria B', 'AM'],
+  ['Red Maple B', 'RM'],
   ['J.K.', 'JK'],
   ['...', '..'],
   ['🦊', '🦊'],

@@ -10,11 +10,11 @@ async def update_account(api, therapist, **changes):
 
 
 async def test_updates_only_the_given_fields(api, therapist):
-    await update_account(api, therapist, displayName="  Dr. Işık <b> ")
+    await update_account(api, therapist, displayName="  Işık Terapi <b> ")
     await update_account(api, therapist, locale="zh-Hans")
 
     account = (await api.get("/account", headers=therapist.headers)).json()
-    assert (account["displayName"], account["locale"]) == ("Dr. Işık <b>", "zh-Hans")
+    assert (account["displayName"], account["locale"]) == ("Işık Terapi <b>", "zh-Hans")
 
 
 @pytest.mark.parametrize("display_name", [None, "", "  "])
