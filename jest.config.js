@@ -20,6 +20,8 @@ const SHARED_OPTIONS = {
 };
 
 module.exports = {
+  // The default leaves one core unused, which on two cores runs the files one at a time.
+  maxWorkers: '100%',
   testTimeout: 60000,
   projects: [
     { ...SHARED_OPTIONS, displayName: 'ios' },
