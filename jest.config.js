@@ -12,6 +12,8 @@ const UNTRANSPILED_PACKAGES = [
 const SHARED_OPTIONS = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  // Metro's entry point. Gesture Handler imports from src/, so the package's `main` would load a second copy.
+  moduleNameMapper: { '^react-native-reanimated$': 'react-native-reanimated/src' },
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/modules', '<rootDir>/test', '<rootDir>/web'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   testMatch: ['**/*.test.{js,jsx}'],
@@ -20,8 +22,6 @@ const SHARED_OPTIONS = {
 };
 
 module.exports = {
-  // The default leaves one core unused, which on two cores runs the files one at a time.
-  maxWorkers: '100%',
   testTimeout: 60000,
   projects: [
     { ...SHARED_OPTIONS, displayName: 'ios' },
