@@ -44,7 +44,7 @@ export const test = baseTest.extend({
     });
   },
 
-  /** `openSite({ path, apiUrl, ...contextOptions })` opens the public site on a new device. `path` may be a join link. */
+  /** `openSite({ path, apiUrl, ...contextOptions })` opens the site on a new device. `path` may be a join link. */
   async openSite({ createDevice }, use) {
     await use(async ({ path = '/', apiUrl, ...contextOptions } = {}) => {
       const page = await createDevice({ baseURL: process.env.E2E_SITE_URL, ...contextOptions });

@@ -11,7 +11,7 @@ const RING_STYLES = [
   { height: '91%', opacity: 0.07 },
 ];
 
-/** A hero's decoration: concentric rings around the middle of its `edge` ('start' or 'end'). Put it first in the hero. */
+/** Decorative concentric rings around the middle of its `edge` ('start' or 'end'). Put it first in the hero. */
 export function Ripples({ edge }) {
   const insets = useSafeAreaInsets();
   const styles = useStyles();

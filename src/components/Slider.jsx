@@ -9,7 +9,7 @@ import { Radius, TOUCH_TARGET_SIZE } from '@/theme/layout';
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const THUMB_SIZE = 26;
 
-/** An integer slider. The wrapper is the accessible element, because the library's has no value or focus in a browser. */
+/** An integer slider. The wrapper is the accessible element: the library's has no value or focus in a browser. */
 export function Slider({ label, min, max, value, onChange }) {
   const { theme } = useTheme();
   const { direction } = useLanguage();

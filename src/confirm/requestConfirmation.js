@@ -6,7 +6,12 @@ export const confirmationStore = createSnapshotStore({ isPending: false, request
 /**
  * The dialog is modal and would block Stop: end a run before calling this.
  *
- * @param {{title: string, message?: string, confirmLabel: string, cancelLabel?: string, isDestructive?: boolean}} options
+ * @param {object} options
+ * @param {string} options.title
+ * @param {string} [options.message]
+ * @param {string} options.confirmLabel
+ * @param {string} [options.cancelLabel]
+ * @param {boolean} [options.isDestructive]
  * @returns {Promise<boolean>} false when cancelled, dismissed or replaced by a newer request.
  */
 export function requestConfirmation(options) {

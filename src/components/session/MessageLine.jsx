@@ -14,7 +14,9 @@ const ICONS = { danger: IconName.alertCircleOutline, warning: IconName.alertOutl
 /**
  * The reserved line above Start and Stop. A long message grows upward, so the button below it stays in place.
  *
- * @param {{ message: import('@/components/session/runMessage').RunMessage, action?: { title: string, onPress: () => void } }} props
+ * @param {object} props
+ * @param {import('@/components/session/runMessage').RunMessage} props.message
+ * @param {{ title: string, onPress: () => void }} [props.action]
  */
 export function MessageLine({ message: { text, variant }, action }) {
   const { theme } = useTheme();
