@@ -1,6 +1,6 @@
 import { expectNoAxeViolations } from './support/accessibility';
 import { signIn } from './support/account';
-import { getBeeps, waitForBeeps } from './support/audioRecorder';
+import { getBeeps, getOnsetIntervalsMs, waitForBeeps } from './support/audioRecorder';
 import { expect, test } from './support/fixtures';
 import { createOnlineSession, joinAsClient, submitJoinCredentials } from './support/onlineSession';
 import { getSessionScreen } from './support/sessionScreen';
@@ -56,7 +56,7 @@ test('acceptance check 9: a new look changes neither the settings nor the rhythm
   await expect(therapistPage.getByRole('radio', { name: 'Mid' })).toBeChecked();
 
   const beeps = await waitForBeeps(clientPage, (await getBeeps(clientPage)).length + 2);
-  const intervalsMs = beeps.slice(1).map((beep, index) => Math.round(beep.onsetMs - beeps[index].onsetMs));
+  const intervalsMs = getOnsetIntervalsMs(beeps);
 
   expect(new Set(intervalsMs)).toEqual(new Set([675]));
 

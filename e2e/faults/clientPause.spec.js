@@ -1,5 +1,5 @@
-import { getBeeps } from '../support/audioRecorder';
-import { expectSilenceAfterRoundTrips, getAudioTimeMs } from './support/audioAssertions';
+import { getAudioTimeMs, getBeeps } from '../support/audioRecorder';
+import { expectSilenceAfterRoundTrips } from './support/audioAssertions';
 import { expect, test } from './support/fixtures';
 import { getSocketMessages } from './support/socketRecorder';
 import { getButton, getHeading, resumeSet, setVisibilityState } from './support/steps';

@@ -1,10 +1,5 @@
-import { getBeeps } from '../support/audioRecorder';
-import {
-  expectNewBeeps,
-  expectSilenceAfterRoundTrips,
-  expectSilenceUntilAudioCloses,
-  getAudioTimeMs,
-} from './support/audioAssertions';
+import { getAudioTimeMs, getBeeps } from '../support/audioRecorder';
+import { expectNewBeeps, expectSilenceAfterRoundTrips, expectSilenceUntilAudioCloses } from './support/audioAssertions';
 import { expect, test } from './support/fixtures';
 import { getSocketMessages, sendSocketMessage, waitForRoundTrip } from './support/socketRecorder';
 import { connectDevices, getButton, getHeading, startSet } from './support/steps';

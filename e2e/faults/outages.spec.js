@@ -1,13 +1,8 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { getBeeps } from '../support/audioRecorder';
+import { getAudioTimeMs, getBeeps } from '../support/audioRecorder';
 import { getStimulusPositions, startStimulusRecording } from '../support/stimulusRecorder';
-import {
-  expectNewBeeps,
-  expectSilenceAfterRoundTrips,
-  expectSilenceSince,
-  getAudioTimeMs,
-} from './support/audioAssertions';
+import { expectNewBeeps, expectSilenceAfterRoundTrips, expectSilenceSince } from './support/audioAssertions';
 import { expect, test } from './support/fixtures';
 import { connectDevices, getButton, getHeading, resumeSet, startSet } from './support/steps';
 

@@ -1,6 +1,7 @@
 import { signInAs } from '../support/account';
+import { getAudioTimeMs } from '../support/audioRecorder';
 import { getSessionScreen } from '../support/sessionScreen';
-import { expectSilenceAfterRoundTrips, getAudioTimeMs } from './support/audioAssertions';
+import { expectSilenceAfterRoundTrips } from './support/audioAssertions';
 import { expect, HEARTBEAT_INTERVAL_MS, test } from './support/fixtures';
 import { recordSocketMessages } from './support/socketRecorder';
 import { getButton, getHeading, resumeSet, setVisibilityState, startSet } from './support/steps';

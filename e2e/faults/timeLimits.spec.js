@@ -1,4 +1,5 @@
-import { expectNewBeeps, expectSilenceUntilAudioCloses, getAudioTimeMs } from './support/audioAssertions';
+import { getAudioTimeMs } from '../support/audioRecorder';
+import { expectNewBeeps, expectSilenceUntilAudioCloses } from './support/audioAssertions';
 import { expect, test } from './support/fixtures';
 import { getSocketMessages } from './support/socketRecorder';
 import { getHeading } from './support/steps';

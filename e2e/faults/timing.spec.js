@@ -1,5 +1,5 @@
-import { getBeeps, getOnsetIntervalsMs } from '../support/audioRecorder';
-import { expectSilenceAfterRoundTrips, getAudioTimeMs } from './support/audioAssertions';
+import { getAudioTimeMs, getBeeps, getOnsetIntervalsMs } from '../support/audioRecorder';
+import { expectSilenceAfterRoundTrips } from './support/audioAssertions';
 import { expect, test } from './support/fixtures';
 import { getSocketMessages } from './support/socketRecorder';
 import { connectDevices, startSet } from './support/steps';

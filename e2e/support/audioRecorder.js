@@ -90,13 +90,17 @@ export async function waitForBeeps(page, beepCount, { timeout } = {}) {
   return getBeeps(page);
 }
 
+export function getAudioTimeMs(page) {
+  return page.evaluate(() => window.recordedAudioContext.currentTime * 1000);
+}
+
 /** Waits until the page's newest AudioContext has rendered another `durationMs`, so that a test can prove silence. */
 export async function waitForAudioClock(page, durationMs) {
-  const startSeconds = await page.evaluate(() => window.recordedAudioContext.currentTime);
+  const startMs = await getAudioTimeMs(page);
 
   await page.waitForFunction(
     (endSeconds) => window.recordedAudioContext.currentTime >= endSeconds,
-    startSeconds + durationMs / 1000,
+    (startMs + durationMs) / 1000,
     { polling: 50 },
   );
 }

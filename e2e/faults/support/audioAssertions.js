@@ -9,10 +9,6 @@ const SILENCE_DURATION_MS = 600;
 // The screen can be ahead of the audio clock by one output buffer. Shorter than the interval between two beeps.
 const AUDIO_CLOCK_TOLERANCE_MS = 100;
 
-export function getAudioTimeMs(client) {
-  return client.evaluate(() => window.recordedAudioContext.currentTime * 1000);
-}
-
 /** Asserts that the client hears two more passes, with alternating sides. */
 export async function expectNewBeeps(client) {
   const beeps = await waitForBeeps(client, (await getBeeps(client)).length + 4);
